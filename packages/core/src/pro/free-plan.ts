@@ -1,0 +1,49 @@
+import type { Profile } from '../model/profile';
+
+/** Everything that is free up to a limit. */
+export const FREE_LIMITS = {
+  locks: 1,
+  decks: 1,
+  cards: 50,
+  focusMinutes: 25,
+  statsDays: 7,
+} as const;
+
+/** Everything that needs Pro from the first use. */
+export const PRO_ONLY = [
+  'aiDecks',
+  'ankiPackages',
+  'explanations',
+  'strictFocus',
+  'duels',
+  'themedDecks',
+  'insights',
+] as const;
+
+type LimitedFeature = keyof typeof FREE_LIMITS;
+type ProOnlyFeature = (typeof PRO_ONLY)[number];
+
+/** What the learner was trying to do when the paywall opened. */
+export type ProFeature = LimitedFeature | ProOnlyFeature;
+
+type Holder = Pick<Profile, 'entitlement' | 'clock'>;
+
+export function isPro({ entitlement, clock }: Holder): boolean {
+  return entitlement.pro && clock.latest < (entitlement.expiresAt ?? Infinity);
+}
+
+/** Whether the learner's plan covers a feature, or `amount` of it in all. */
+export function allows(holder: Holder, feature: ProOnlyFeature): boolean;
+export function allows(
+  holder: Holder,
+  feature: LimitedFeature,
+  amount: number
+): boolean;
+export function allows(
+  holder: Holder,
+  feature: ProFeature,
+  amount = 1
+): boolean {
+  const limits: Partial<Record<ProFeature, number>> = FREE_LIMITS;
+  return isPro(holder) || amount <= (limits[feature] ?? 0);
+}
