@@ -1,0 +1,20 @@
+import type { Card } from '@earnstile/core';
+import type { BundledDeck, DeckEntry } from './bundled-deck';
+import { essentials } from './essentials';
+
+export type { BundledDeck } from './bundled-deck';
+export { loadPicture } from './pictures/load-picture';
+
+const DECKS: readonly DeckEntry[] = [essentials];
+
+export function bundledDecks(uiLanguage: string): readonly BundledDeck[] {
+  return DECKS.map((deck) => ({ id: deck.id, ...deck.describe(uiLanguage) }));
+}
+
+/** A built-in deck's cards in the order they are first dealt, or none. */
+export async function loadBundledCards(
+  deckId: string,
+  uiLanguage: string
+): Promise<readonly Card[]> {
+  return DECKS.find(({ id }) => id === deckId)?.load(uiLanguage) ?? [];
+}
