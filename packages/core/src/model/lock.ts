@@ -11,6 +11,7 @@ export const MINUTES_PER_TICKET = { min: 1, max: 60 } as const;
 
 export const targetSchema = z.object({
   type: z.enum(['app', 'site']),
+  /** An app's id, or a site: in a lock its host, at the gate an address. */
   value: z.string().min(1),
 });
 export type Target = z.infer<typeof targetSchema>;
@@ -59,14 +60,14 @@ const openingSchema = z.object({
   endsAt: instantSchema,
   /** Set once it has been seen to end, so that no clock can revive it. */
   ended: z.boolean(),
-  /** Locks whose targets stay shut although this lock shares them. */
-  exceptLockIds: z.array(idSchema),
 });
 export type Opening = z.infer<typeof openingSchema>;
 
 export const ticketSchema = openingSchema.extend({
   id: idSchema,
   minutes: countSchema,
+  /** Locks whose targets stay shut although this lock shares them. */
+  exceptLockIds: z.array(idSchema),
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 

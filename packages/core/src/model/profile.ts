@@ -22,9 +22,9 @@ export const profileSchema = z.object({
   clock: clockStateSchema,
   /** Minutes; always the sum of the ledger. */
   wallet: countSchema,
-  /** Today's tickets, and any still running. */
+  /** Recent tickets, oldest first: count them by their dates. */
   tickets: z.array(ticketSchema),
-  /** This week's emergency passes, and any still running. */
+  /** Recent emergency passes, oldest first. */
   passes: z.array(emergencyUseSchema),
   /** The running session, or the last one. */
   focus: focusSessionSchema.nullable(),

@@ -3,12 +3,16 @@ import { mergeChanges, type Change } from '../model/collections';
 import type { LedgerLine } from '../model/history';
 import type { Opening } from '../model/lock';
 import type { Profile } from '../model/profile';
-import { DAY, isoWeekOf, toLocalDate } from './calendar';
+import { isPro } from '../pro/free-plan';
+import { DAY, toLocalDate } from './calendar';
 import { addToDay, emptyDay, isEmptyDay } from './day-totals';
 import { followClock } from './follow-clock';
 import { readClock } from './read-clock';
 
 const ROUND_IDLE_LIMIT = DAY;
+
+/** A week's passes fall on three days at most. */
+const DAYS_OF_USE_KEPT = 3;
 
 /** One consequence of time passing, or null while it has none. */
 type Step = (profile: Profile) => Change | null;
@@ -54,6 +58,16 @@ const abandonIdleRounds: Step = (profile) => {
   return { profile: { ...profile, rounds } };
 };
 
+/**
+ * Kept by days of use, not by age: a clock turned far forward and back again
+ * must still find today's opens and this week's passes.
+ */
+function recent<T extends Opening>(openings: T[]): T[] {
+  const dates = [...new Set(openings.map(({ date }) => date))];
+  const kept = dates.sort().slice(-DAYS_OF_USE_KEPT);
+  return openings.filter(({ ended, date }) => !ended || kept.includes(date));
+}
+
 const turnDay: Step = (profile) => {
   const { date } = profile.clock;
   if (profile.today.date === date) return null;
@@ -61,12 +75,8 @@ const turnDay: Step = (profile) => {
     profile: {
       ...profile,
       today: emptyDay(date),
-      tickets: profile.tickets.filter(
-        (ticket) => !ticket.ended || ticket.date === date
-      ),
-      passes: profile.passes.filter(
-        (pass) => !pass.ended || isoWeekOf(pass.date) === isoWeekOf(date)
-      ),
+      tickets: recent(profile.tickets),
+      passes: recent(profile.passes),
     },
     append: { days: isEmptyDay(profile.today) ? [] : [profile.today] },
   };
@@ -86,9 +96,10 @@ export interface Settled extends Change {
  */
 export function settle(stored: Profile, reading: ClockReading): Settled {
   const move = readClock(stored.clock, reading);
+  const profile = followClock(stored, move);
   let settled: Settled = {
-    profile: followClock(stored, move),
-    eventful: move.turned !== 0,
+    profile,
+    eventful: move.turned !== 0 || isPro(profile) !== isPro(stored),
   };
   for (const step of STEPS) {
     const change = step(settled.profile);
