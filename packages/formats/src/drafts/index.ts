@@ -1,0 +1,17 @@
+export type { Outcome, ReadRefusal } from '../outcome';
+export type { Work } from '../work';
+export { draftCards, editDraft } from './draft-cards';
+export { findDuplicates, type Duplicate } from './duplicates';
+export { sourceFromCards } from './source';
+export type {
+  AskAs,
+  Column,
+  ColumnChoice,
+  Draft,
+  DraftNotice,
+  DraftOptions,
+  DraftProblem,
+  ImportSource,
+  SetAsideLine,
+  Subdeck,
+} from './types';

@@ -1,0 +1,10 @@
+export const MEGABYTE = 1024 * 1024;
+
+/** Of a file, and in characters of pasted text. */
+export const MAX_FILE_BYTES = 5 * MEGABYTE;
+export const MAX_CARDS = 5000;
+/** All that is taken out of one Anki package or deck file. */
+export const MAX_UNPACKED_BYTES = 50 * MEGABYTE;
+
+export const MAX_LINK_LENGTH = 8000;
+export const MAX_UNPACKED_LINK_BYTES = MEGABYTE;

@@ -1,0 +1,49 @@
+import { fromBase64url, toBase64url } from '@exodus/bytes/base64.js';
+import { FlateErrorCode, strFromU8, strToU8, Unzlib, zlibSync } from 'fflate';
+import { MAX_UNPACKED_LINK_BYTES } from '../limits';
+import { Refused } from '../outcome';
+import { Budget, Collector, pieces } from '../unpack/budget';
+
+const PIECE_BYTES = 256;
+const CHECKSUM_BYTES = 4;
+
+/**
+ * Ends every payload: chat apps leave a closing `-` or `_` out of a link, and
+ * base64url can end in either.
+ */
+const END = 'E';
+
+/** Null if it would unpack to more than a receiver takes. */
+export function packPayload(value: unknown): string | null {
+  const json = strToU8(JSON.stringify(value));
+  if (json.length > MAX_UNPACKED_LINK_BYTES) return null;
+  return toBase64url(zlibSync(json, { level: 9 })) + END;
+}
+
+function inflate(packed: Uint8Array): Uint8Array {
+  const output = new Collector(new Budget(MAX_UNPACKED_LINK_BYTES));
+  const stream = new Unzlib(output.take);
+  for (const piece of pieces(packed, PIECE_BYTES)) stream.push(piece);
+  stream.push(new Uint8Array(), true);
+  return output.bytes();
+}
+
+const checksumOf = (packed: Uint8Array): string =>
+  packed.subarray(-CHECKSUM_BYTES).join();
+
+export function unpackPayload(payload: string): unknown {
+  if (!payload.endsWith(END)) throw new Refused('cut-off');
+  try {
+    const packed = fromBase64url(payload.slice(0, -END.length));
+    const json = inflate(packed);
+    // fflate writes zlib's checksum but does not verify it.
+    if (checksumOf(zlibSync(json, { level: 0 })) !== checksumOf(packed)) {
+      throw new Refused('damaged');
+    }
+    return JSON.parse(strFromU8(json));
+  } catch (error) {
+    const ranOut =
+      (error as { code?: unknown }).code === FlateErrorCode.UnexpectedEOF;
+    throw ranOut ? new Refused('cut-off') : error;
+  }
+}

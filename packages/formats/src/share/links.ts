@@ -1,0 +1,109 @@
+import { duelSchema, type CardContent, type Duel } from '@earnstile/core';
+import { z } from 'zod';
+import { MAX_CARDS, MAX_LINK_LENGTH } from '../limits';
+import { reasonFor, type Outcome, type UnpackRefusal } from '../outcome';
+import { withKnownPicture } from '../pictures';
+import { packPayload, unpackPayload } from './link-payload';
+import { contentOf, openEnvelope, type SharedDeck } from './shared-deck';
+
+export type { SharedDeck } from './shared-deck';
+
+const FORMAT = 1;
+
+/** What a friend needs in order to play. */
+export type DuelChallenge = Pick<
+  Duel,
+  'id' | 'title' | 'deckSnapshot' | 'ownerTimeMs'
+>;
+
+/** What the friend sends back. `id` is the challenge's. */
+export type DuelResult = Required<
+  Pick<Duel, 'id' | 'title' | 'ownerTimeMs' | 'receiverTimeMs'>
+>;
+
+export type LinkContent =
+  | { kind: 'deck'; deck: SharedDeck }
+  | { kind: 'duel'; duel: DuelChallenge }
+  | { kind: 'duel-result'; result: DuelResult };
+
+/** `link-too-long` is over `MAX_LINK_LENGTH`: such a deck goes as a file. */
+export type LinkRefusal = UnpackRefusal | 'not-a-link' | 'link-too-long';
+export type MadeLink = Outcome<{ link: string }, 'link-too-long'>;
+
+const kindSchema = z.object({ kind: z.enum(['deck', 'duel', 'duel-result']) });
+const duelHead = { id: true, title: true, ownerTimeMs: true } as const;
+const challengeSchema = duelSchema.pick({ ...duelHead, deckSnapshot: true });
+const resultSchema = duelSchema
+  .pick({ ...duelHead, receiverTimeMs: true })
+  .required();
+
+const linkCard = (card: unknown): CardContent =>
+  withKnownPicture(contentOf(card));
+
+function makeLink(address: string, content: object): MadeLink {
+  const payload = packPayload(content);
+  const link = `${address}#${FORMAT}.${payload}`;
+  return payload === null || link.length > MAX_LINK_LENGTH
+    ? { ok: false, reason: 'link-too-long' }
+    : { ok: true, link };
+}
+
+/** `base` ends in a slash. The learner's own pictures do not travel in links. */
+export function deckLink(base: string, deck: SharedDeck): MadeLink {
+  if (deck.cards.length > MAX_CARDS) {
+    return { ok: false, reason: 'link-too-long' };
+  }
+  return makeLink(`${base}deck`, {
+    kind: 'deck',
+    title: deck.title,
+    language: deck.language,
+    cards: deck.cards.map(linkCard),
+  });
+}
+
+function challengeOf(value: unknown): DuelChallenge {
+  const duel = challengeSchema.parse(value);
+  return { ...duel, deckSnapshot: duel.deckSnapshot.map(linkCard) };
+}
+
+export function duelLink(base: string, duel: DuelChallenge): MadeLink {
+  return makeLink(`${base}duel`, { kind: 'duel', ...challengeOf(duel) });
+}
+
+/** Opens the same `duel` route as the challenge. */
+export function duelResultLink(base: string, result: DuelResult): MadeLink {
+  return makeLink(`${base}duel`, {
+    kind: 'duel-result',
+    ...resultSchema.parse(result),
+  });
+}
+
+function linkContent(value: unknown): LinkContent {
+  const { kind } = kindSchema.parse(value);
+  if (kind === 'duel') return { kind, duel: challengeOf(value) };
+  if (kind === 'duel-result') {
+    return { kind, result: resultSchema.parse(value) };
+  }
+  const deck = openEnvelope(value);
+  return { kind, deck: { ...deck, cards: deck.cards.map(linkCard) } };
+}
+
+const FRAGMENT = /(?:^|#)(\d{1,3})\.([\w-]*)/;
+
+/**
+ * Reads a link under any base, a message that holds one, or just the fragment.
+ * The payload, not the path, says what kind it is.
+ */
+export function readLink(text: string): Outcome<LinkContent, LinkRefusal> {
+  const [, format, payload = ''] = FRAGMENT.exec(text.trim()) ?? [];
+  if (format === undefined) return { ok: false, reason: 'not-a-link' };
+  if (Number(format) > FORMAT) return { ok: false, reason: 'newer-version' };
+  if (payload.length > MAX_LINK_LENGTH) {
+    return { ok: false, reason: 'link-too-long' };
+  }
+  try {
+    return { ok: true, ...linkContent(unpackPayload(payload)) };
+  } catch (error) {
+    return { ok: false, reason: reasonFor(error) as UnpackRefusal };
+  }
+}
