@@ -55,6 +55,7 @@ module.exports = {
       ...shared,
       displayName: 'rules',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      testEnvironment: '<rootDir>/test/zoned-environment.js',
       setupFiles: ['<rootDir>/test/setup-rules.ts'],
       transform: {
         '\\.m?[jt]sx?$': [

@@ -24,6 +24,10 @@ export function plusDays(date: LocalDate, days: number): LocalDate {
   return toLocalDate(addDays(noonOf(date), days));
 }
 
+export function laterDate(a: LocalDate, b: LocalDate): LocalDate {
+  return a > b ? a : b;
+}
+
 export function daysBetween(from: LocalDate, to: LocalDate): number {
   return differenceInCalendarDays(noonOf(to), noonOf(from));
 }

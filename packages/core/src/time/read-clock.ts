@@ -1,5 +1,5 @@
 import type { ClockReading, ClockState } from '../model/clock';
-import { DAY, SECOND, toLocalDate } from './calendar';
+import { DAY, laterDate, SECOND, toLocalDate } from './calendar';
 
 /** The two clocks are read a moment apart, so they never agree exactly. */
 const UPTIME_TOLERANCE = 2 * SECOND;
@@ -28,7 +28,7 @@ export function readClock(last: ClockState, reading: ClockReading): ClockMove {
     clock: {
       ...reading,
       latest: corrected ? reading.at : Math.max(last.latest, reading.at),
-      date: corrected || date > last.date ? date : last.date,
+      date: corrected ? date : laterDate(date, last.date),
     },
     turned: turnedBy(last, reading),
     corrected,

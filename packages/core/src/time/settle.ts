@@ -4,7 +4,7 @@ import type { LedgerLine } from '../model/history';
 import type { Opening } from '../model/lock';
 import type { Profile } from '../model/profile';
 import { isPro } from '../pro/free-plan';
-import { DAY, toLocalDate } from './calendar';
+import { DAY, laterDate, toLocalDate } from './calendar';
 import { addToDay, emptyDay, isEmptyDay } from './day-totals';
 import { followClock } from './follow-clock';
 import { readClock } from './read-clock';
@@ -27,7 +27,7 @@ const endOpenings: Step = (profile) => {
 
   const ledger = tickets.filter(isOver).map((ticket): LedgerLine => ({
     at: ticket.endsAt,
-    date: toLocalDate(ticket.endsAt),
+    date: laterDate(ticket.date, toLocalDate(ticket.endsAt)),
     delta: 0,
     reason: 'expire',
     ref: ticket.lockId,
