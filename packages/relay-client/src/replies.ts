@@ -14,6 +14,7 @@ export type CardsReply = z.infer<typeof cardsReplySchema>;
 
 const errorCodeSchema = z.enum([
   'invalid-request',
+  'forbidden-origin',
   'not-found',
   'too-large',
   'rate-limited',
