@@ -1,0 +1,8 @@
+import { en } from './en';
+import type { Language } from './languages';
+
+export type Strings = typeof en;
+
+export async function loadStrings(_language: Language): Promise<object> {
+  return en;
+}
