@@ -4,4 +4,9 @@ export interface KeyValue {
   set(key: string, value: string): Promise<void>;
   remove(keys: string[]): Promise<void>;
   keys(): Promise<readonly string[]>;
+  /**
+   * Present where several copies of the app share the storage, as a browser's
+   * tabs do. Runs `work` while no other copy does.
+   */
+  exclusive?<T>(work: () => Promise<T>): Promise<T>;
 }

@@ -10,3 +10,4 @@ export * from './profile';
 export * from './review';
 export * from './round';
 export * from './settings';
+export * from './snapshot';

@@ -1,2 +1,3 @@
 export * from './fold-text';
 export * from './shuffle';
+export * from './reviews';

@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ctx } from 'expo-router/_ctx';
+import type { ReactNode } from 'react';
+import { deviceServices } from './src/device/services';
+import type { Services } from './src/services';
+import { Earnstile } from './src/shell/earnstile';
+
+/** A Blocker, Billing and Notifier adapter are each handed in here. */
+const services: Services = { ...deviceServices };
+
+function ReleaseEntry(): ReactNode {
+  return <Earnstile services={services} routes={ctx} />;
+}
+
+registerRootComponent(ReleaseEntry);

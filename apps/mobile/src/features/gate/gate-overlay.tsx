@@ -1,0 +1,3 @@
+export function GateOverlay(): null {
+  return null;
+}

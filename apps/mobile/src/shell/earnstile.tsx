@@ -1,0 +1,77 @@
+import { randomUUID } from 'expo-crypto';
+import { ExpoRoot } from 'expo-router';
+import {
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { linkBlocker } from '../features/gate/blocker-link';
+import type { Services } from '../services';
+import { Store, StoreContext, useApp } from '../store';
+import { UnreadableData } from '../store/storage/commit-record';
+import { Presentation } from './presentation';
+import { UnreadableScreen } from './unreadable-screen';
+
+type Routes = ComponentProps<typeof ExpoRoot>['context'];
+
+interface EarnstileProps {
+  services: Services;
+  routes: Routes;
+}
+
+/** 60 random bits: ids are stored by the thousand, so a whole UUID is a waste. */
+export const newId = (): string => randomUUID().replaceAll('-', '').slice(-15);
+
+function Opened({ routes }: { routes: Routes }): ReactNode {
+  const { uiLanguage, appearance } = useApp((state) => state.profile.settings);
+  return (
+    <Presentation uiLanguage={uiLanguage} appearance={appearance}>
+      <ExpoRoot context={routes} />
+    </Presentation>
+  );
+}
+
+/** The whole app. An entry hands it its services and its routes. */
+export function Earnstile({ services, routes }: EarnstileProps): ReactNode {
+  const [opened, setOpened] = useState<Store | UnreadableData>();
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    let wanted = true;
+    let stops: (() => void)[] = [];
+    Store.open(services, newId).then(
+      (store) => {
+        if (!wanted) return;
+        stops = [
+          services.clock.subscribe(() => void store.tick()),
+          linkBlocker(store),
+        ];
+        setOpened(store);
+      },
+      (error: unknown) => setOpened(UnreadableData.from(error))
+    );
+    return () => {
+      wanted = false;
+      stops.forEach((stop) => stop());
+    };
+  }, [services, attempt]);
+
+  if (!opened) return null;
+  if (opened instanceof Store) {
+    return (
+      <StoreContext value={opened}>
+        <Opened routes={routes} />
+      </StoreContext>
+    );
+  }
+  return (
+    <Presentation uiLanguage={null} appearance="system">
+      <UnreadableScreen
+        reason={opened.reason}
+        services={services}
+        onRetry={() => setAttempt(attempt + 1)}
+      />
+    </Presentation>
+  );
+}

@@ -1,0 +1,47 @@
+import { Box, Covered, useTheme } from '@earnstile/ui';
+import { LocaleProvider, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { memo, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GateOverlay } from '../features/gate/gate-overlay';
+import { useApp } from '../store';
+import { Effects } from './effects';
+import { ToastHost } from './toast';
+import { TroubleNotice } from './trouble-notice';
+
+const Screens = memo(function Screens(): ReactNode {
+  const { tw, locale } = useTheme();
+  return (
+    <LocaleProvider direction={locale.rtl ? 'rtl' : 'ltr'}>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: tw('bg-page') }}
+      />
+    </LocaleProvider>
+  );
+});
+
+/**
+ * The gate is no route: it covers the app for as long as the Blocker asks for
+ * it, so no link, reload or Back leads into or around it.
+ */
+export function RootLayout(): ReactNode {
+  const { scheme, tw } = useTheme();
+  const gated = useApp((state) => state.request !== null);
+  const troubled = useApp((state) => state.trouble !== null);
+  return (
+    <GestureHandlerRootView style={tw('flex-1')}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Effects />
+      <Box role="main" tw="flex-1">
+        <Covered value={gated || troubled}>
+          <Box tw={gated ? 'hidden' : 'flex-1'}>
+            <Screens />
+          </Box>
+        </Covered>
+        <GateOverlay />
+        <ToastHost />
+        <TroubleNotice />
+      </Box>
+    </GestureHandlerRootView>
+  );
+}

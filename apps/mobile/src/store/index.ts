@@ -1,0 +1,3 @@
+export type * from './app-state';
+export * from './hooks';
+export * from './store';
