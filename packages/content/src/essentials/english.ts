@@ -1,6 +1,5 @@
-import { ESSENTIALS_ID } from '@earnstile/core';
 import { interleave } from '../authored/interleave';
-import { toCards, type AuthoredCard } from '../authored/to-cards';
+import type { AuthoredCard } from '../authored/to-cards';
 import body from './cards/body.json';
 import digitalSafety from './cards/digital-safety.json';
 import firstAid from './cards/first-aid.json';
@@ -11,8 +10,9 @@ import opening from './cards/opening.json';
 import reasoning from './cards/reasoning.json';
 import science from './cards/science.json';
 import units from './cards/units.json';
+import worldwide from './generated/en.json';
 
-export const cards = toCards(ESSENTIALS_ID, [
+export default [
   ...opening,
   ...interleave<AuthoredCard>([
     science,
@@ -24,5 +24,6 @@ export const cards = toCards(ESSENTIALS_ID, [
     digitalSafety,
     units,
     reasoning,
+    worldwide,
   ]),
-]);
+];

@@ -1,0 +1,48 @@
+/** Writes the Essentials cards that are asked in every interface language. */
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import type { AuthoredCard } from '../src/authored/to-cards';
+import { createNotation } from './essentials/notation';
+import { createWording, type Phrases } from './essentials/wording';
+import { worldwideCards } from './essentials/worldwide-cards';
+
+const PHRASES = join(__dirname, 'essentials/phrases');
+const OUTPUT = join(__dirname, '../src/essentials/generated');
+
+function cardsIn(language: string): AuthoredCard[] {
+  const phrases: Phrases = JSON.parse(
+    readFileSync(join(PHRASES, `${language}.json`), 'utf8')
+  );
+  // The other English cards spell "metre" and "litre".
+  const locale = language === 'en' ? 'en-GB' : language;
+  return worldwideCards(createWording(locale, phrases), createNotation(locale));
+}
+
+const languages = readdirSync(PHRASES).map((file) => basename(file, '.json'));
+
+for (const language of languages) {
+  const rows = cardsIn(language).map((card) => JSON.stringify(card));
+  writeFileSync(
+    join(OUTPUT, `${language}.json`),
+    `[\n${rows.join(',\n')}\n]\n`
+  );
+}
+
+// English loads its own together with the cards that only it has.
+const loaders = languages
+  .filter((language) => language !== 'en')
+  .map(
+    (language) => `  ['${language}', () => import('./${language}.json')],\n`
+  );
+writeFileSync(
+  join(OUTPUT, 'index.ts'),
+  `// Made by scripts/build-essentials.ts.
+import type { AuthoredCard } from '../../authored/to-cards';
+
+export const WORLDWIDE_COUNT = ${cardsIn('en').length};
+
+export const translations = new Map<string, () => Promise<{ default: AuthoredCard[] }>>([
+${loaders.join('')}]);
+`
+);
+console.log(`${languages.length} languages`);
