@@ -2,7 +2,7 @@ import { strToU8, zipSync, type Zippable } from 'fflate';
 import { MAX_CARDS, MAX_FILE_BYTES } from '../limits';
 import type { Outcome } from '../outcome';
 import { isBundledPicture, PictureSet, withKnownPicture } from '../pictures';
-import { csvText } from './csv';
+import { csvText } from './write-csv';
 import {
   DECK_ENTRY,
   DECK_FILE_EXTENSION,

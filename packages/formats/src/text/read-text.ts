@@ -1,21 +1,82 @@
-import { cardContentSchema } from '@earnstile/core';
-import Papa from 'papaparse';
-import { sourceFromCards } from '../drafts/source';
+import { isAnkiText, readAnkiText } from '../anki/text-export';
 import type { ImportSource } from '../drafts/types';
-import { checkCardCount } from '../outcome';
+import { Refused } from '../outcome';
+import { exportedCsvSource, isExportedCsv } from '../share/read-csv';
+import { NamedTable, type Table } from '../table/table';
+import { tableSource } from '../table/table-source';
+import type { Pacer } from '../work';
+import { readJson } from './json';
+import { jsonSpans } from './json-spans';
+import { labelledStart } from './labels';
+import { FENCE } from './lines';
+import { markdownTableStart, readMarkdownTables } from './markdown-table';
+import { readQuestionsAndAnswers } from './question-answer';
+import { readRows, type Origin } from './rows';
+import { chooseSeparator, TABLE_WEIGHT } from './separators';
 
-export function readText(text: string): ImportSource {
-  const json = /\[\s*\{[^]*\]/.exec(text)?.[0];
-  const delimiter = ['\t', ';', ' - '].find((mark) => text.includes(mark));
-  const cards = json
-    ? cardContentSchema.array().parse(JSON.parse(json))
-    : Papa.parse<string[]>(text, { delimiter, skipEmptyLines: true }).data.map(
-        ([prompt = '', answer = '']) => ({
-          mode: 'typed' as const,
-          prompt,
-          answer,
-        })
-      );
-  checkCardCount(cards.length);
-  return sourceFromCards(cards);
+/** Cards begin within this many characters, if there are any. */
+const OPENING_LENGTH = 20_000;
+/** A reply whose separators weigh less is prose with its commas. */
+const LIST_WEIGHT = 0.53;
+const EMPTY_JSON = /^\s*(?:\[\s*\]|\{\s*\})\s*$/;
+
+/** Rows within fences, if there are fences, with the prose set aside. */
+async function readFencedRows(text: string, pacer: Pacer): Promise<Table> {
+  const prose = new NamedTable();
+  let isInside = false;
+  const lines = text.split('\n').map((line, index) => {
+    if (FENCE.test(line)) isInside = !isInside;
+    else if (isInside) return line;
+    else prose.skip(index + 1, line);
+    return '';
+  });
+  const table = await readRows(lines.join('\n'), 'reply', pacer);
+  const last = table.rows.at(-1);
+  if (last && isInside) last.cutOff = true;
+  return { ...table, setAside: [...prose.setAside, ...table.setAside] };
+}
+
+/**
+ * The form that begins first is the text's, since an answer can itself hold
+ * JSON or a table. What begins below rows of a table is part of a cell.
+ */
+function readTable(text: string, origin: Origin, pacer: Pacer): Promise<Table> {
+  const opening = text.slice(0, OPENING_LENGTH);
+  const isReply = origin === 'reply';
+  const followsProse = (start: number): boolean =>
+    start >= 0 && chooseSeparator(text.slice(0, start)).weight < TABLE_WEIGHT;
+
+  const json = jsonSpans(opening).next().value?.start ?? -1;
+  const markdown = markdownTableStart(opening);
+  const labelled = labelledStart(opening);
+  const start = Math.min(...[json, markdown, labelled].filter(followsProse));
+  if (start === json) return readJson(text, pacer);
+  if (start === markdown) return readMarkdownTables(text, pacer);
+  if (start === labelled) {
+    const intro = text.slice(0, start);
+    return readQuestionsAndAnswers(text, { intro, isReply }, pacer);
+  }
+  if (followsProse(opening.search(/^```\w*$/m))) {
+    return readFencedRows(text, pacer);
+  }
+  if (isReply && chooseSeparator(text).weight < LIST_WEIGHT) {
+    throw new Refused('empty');
+  }
+  return readRows(text, origin, pacer);
+}
+
+export async function readText(
+  raw: string,
+  origin: Origin,
+  pacer: Pacer
+): Promise<ImportSource> {
+  const text = raw.replace(/^\uFEFF+/, '').replace(/\r\n?/g, '\n');
+  if (EMPTY_JSON.test(text)) throw new Refused('empty');
+  await pacer.reach();
+  if (isAnkiText(text)) return readAnkiText(text, pacer);
+  const table = await readTable(text, origin, pacer);
+  await pacer.reach();
+  return isExportedCsv(table)
+    ? exportedCsvSource(table, pacer)
+    : tableSource(table);
 }

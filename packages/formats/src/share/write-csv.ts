@@ -1,8 +1,8 @@
 import type { CardContent } from '@earnstile/core';
 import Papa from 'papaparse';
 import { withKnownPicture } from '../pictures';
-import { EXPORT_COLUMNS } from '../table/export-columns';
-import { guardCell } from '../table/text-guard';
+import { EXPORT_COLUMNS } from './csv-columns';
+import { guardCell } from './text-guard';
 
 /** Without it Excel reads UTF-8 as the system's code page. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,0 +1,91 @@
+import { GAP, type CardMode, type Pair } from '@earnstile/core';
+import type { FoundCard } from '../drafts/types';
+import { splitPair } from '../text/separators';
+import type { Layout } from './layout';
+
+type Cells = readonly string[];
+
+const MODES: readonly [RegExp, CardMode][] = [
+  [/^(?:(?:multiple.?)?choice|mcq?)$/i, 'choice'],
+  [/^(?:typed|typing|short.?answer)$/i, 'typed'],
+  [/^(?:true.?(?:or.?)?false|tf|boolean)$/i, 'truefalse'],
+  [/^(?:gap|cloze|fill.{0,8}(?:blank|gap))$/i, 'gap'],
+  [/^match(?:ing)?$/i, 'match'],
+  [/^picture$/i, 'picture'],
+];
+
+const BLANK = /_{3,}/g;
+/** Other ways to draw a gap, trusted only on a card that says it has one. */
+const LOOSE_BLANK = /_{2,}|\[(?:blank|gap|\.{3}|…)\]|\{+(?:blank|gap)\}+/gi;
+const LIST_SEPARATORS = ['\n', '|', ';', ', ', ' / ', ','];
+
+/** The first of these columns that the row has. */
+export function cellIn(cells: Cells, columns: readonly number[]): string {
+  for (const at of columns) {
+    const cell = cells[at];
+    if (cell !== undefined) return cell.trim();
+  }
+  return '';
+}
+
+/** A list, spread over several columns or held in one. */
+function listIn(cells: Cells, columns: readonly number[]): string[] {
+  let items = columns.map((at) => cells[at] ?? '');
+  if (items.length === 1) {
+    const [only = ''] = items;
+    const separator = LIST_SEPARATORS.find((mark) => only.includes(mark));
+    if (separator) items = only.split(separator);
+  }
+  return items.map((item) => item.trim()).filter(Boolean);
+}
+
+function pairsIn(cells: Cells, layout: Layout): Pair[] {
+  return [
+    ...listIn(cells, layout.pairs).map((pair) => splitPair(pair)),
+    ...layout.left.map((at, n) => [cells[at], cells[layout.right[n] ?? -1]]),
+  ]
+    .map(([left = '', right = '']) => ({
+      left: left.trim(),
+      right: right.trim(),
+    }))
+    .filter(({ left, right }) => left || right);
+}
+
+function applyMode(card: FoundCard, name: string): void {
+  const mode = MODES.find(([pattern]) => pattern.test(name))?.[1];
+  if (mode) card.mode = mode;
+  if (mode === 'gap' && !card.prompt.includes(GAP)) {
+    card.prompt = card.prompt.replace(LOOSE_BLANK, GAP);
+  } else if (mode === 'truefalse') {
+    card.answer = card.answer.replace(/^(true|false)\.?$/i, (_, word: string) =>
+      word.toLowerCase()
+    );
+    delete card.choices;
+  }
+}
+
+export function rowCard(cells: Cells, layout: Layout): FoundCard {
+  const prompt = cellIn(cells, layout.prompt);
+  const card: FoundCard = {
+    prompt: prompt.includes(GAP) ? prompt.replace(BLANK, GAP) : prompt,
+    answer: cellIn(cells, layout.answer),
+  };
+  const hint = cellIn(cells, layout.hint);
+  if (hint && hint !== card.prompt && hint !== card.answer) card.hint = hint;
+  const explanation = cellIn(cells, layout.explanation);
+  if (explanation) card.explanation = explanation;
+
+  if (layout.choice.length + layout.distractor.length > 0) {
+    const choices = [
+      ...listIn(cells, layout.choice),
+      ...listIn(cells, layout.distractor),
+    ];
+    if (choices.length > 0) card.choices = choices;
+  }
+  if (layout.pairs.length + layout.left.length > 0) {
+    const pairs = pairsIn(cells, layout);
+    if (pairs.length > 0) Object.assign(card, { pairs, answer: '' });
+  }
+  if (layout.mode.length > 0) applyMode(card, cellIn(cells, layout.mode));
+  return card;
+}

@@ -1,0 +1,1 @@
+export { ensureString as decode } from 'ensure-string';
