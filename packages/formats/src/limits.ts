@@ -8,3 +8,7 @@ export const MAX_UNPACKED_BYTES = 50 * MEGABYTE;
 
 export const MAX_LINK_LENGTH = 8000;
 export const MAX_UNPACKED_LINK_BYTES = MEGABYTE;
+
+/** Of a backup, packed or unpacked, and of all in it that is not a picture. */
+export const MAX_BACKUP_BYTES = 200 * MEGABYTE;
+export const MAX_BACKUP_TEXT_BYTES = 100 * MEGABYTE;

@@ -1,1 +1,5 @@
-export {};
+export * from './hardest-cards';
+export * from './period';
+export * from './replace-data';
+export * from './snapshot-pictures';
+export * from './weekly-report';

@@ -1,0 +1,2 @@
+export { readBackup, type Backup, type BackupRefusal } from './read-backup';
+export { writeBackup } from './write-backup';
