@@ -1,0 +1,42 @@
+import type { LocalDate } from '../model/primitives';
+import type { Profile } from '../model/profile';
+import { daysBetween } from '../time/calendar';
+
+export type ExamPace =
+  { state: 'coming'; daysLeft: number; perDay: number } | { state: 'passed' };
+
+/** How many cards a day master the rest in time. The exam day counts as one. */
+export function examPace(
+  today: LocalDate,
+  examDate: LocalDate,
+  unmastered: number
+): ExamPace {
+  const daysLeft = daysBetween(today, examDate);
+  if (daysLeft < 0) return { state: 'passed' };
+  const perDay = Math.ceil(unmastered / Math.max(daysLeft, 1));
+  return { state: 'coming', daysLeft, perDay };
+}
+
+/** Null takes the date away. */
+export function withExamDate(
+  profile: Profile,
+  deckId: string,
+  date: LocalDate | null
+): Profile {
+  const { [deckId]: before, ...others } = profile.examDates;
+  return {
+    ...profile,
+    examDates: date ? { ...others, [deckId]: date } : others,
+  };
+}
+
+/** The exam that comes soonest or, with none to come, the last that passed. */
+export function nearestExam(
+  examDates: Profile['examDates'],
+  today: LocalDate
+): { deckId: string; date: LocalDate } | undefined {
+  const exams = Object.entries(examDates)
+    .map(([deckId, date]) => ({ deckId, date }))
+    .sort((a, b) => daysBetween(b.date, a.date));
+  return exams.find(({ date }) => date >= today) ?? exams.at(-1);
+}
