@@ -1,11 +1,12 @@
 import type { Card } from '@earnstile/core';
 import type { BundledDeck, DeckEntry } from './bundled-deck';
 import { essentials } from './essentials';
+import { themes } from './themes';
 
 export type { BundledDeck } from './bundled-deck';
 export { loadPicture } from './pictures/load-picture';
 
-const DECKS: readonly DeckEntry[] = [essentials];
+const DECKS: readonly DeckEntry[] = [essentials, ...themes];
 
 export function bundledDecks(uiLanguage: string): readonly BundledDeck[] {
   return DECKS.map((deck) => ({ id: deck.id, ...deck.describe(uiLanguage) }));
