@@ -1,3 +1,4 @@
+import type { Change } from '../model/collections';
 import { ESSENTIALS_ID } from '../model/deck';
 import type { Lock } from '../model/lock';
 import type { Profile } from '../model/profile';
@@ -5,7 +6,7 @@ import type { Settings } from '../model/settings';
 import { allows } from '../pro/free-plan';
 import { capOf } from './allowance';
 import { runningFocus } from './focus';
-import type { LockState, Ruling } from './lock-state';
+import type { LockState } from './lock-state';
 import { reachOf, valuesOf, within } from './reach';
 import { ALWAYS, scheduleCovers } from './schedule';
 
@@ -65,7 +66,7 @@ export function saveLock(
   state: LockState,
   lock: Lock,
   bounds?: BlockerBounds
-): Ruling<SaveLockRefusal> {
+): Change | SaveLockRefusal {
   const { profile } = state;
   const before = state.locks.find(({ id }) => id === lock.id);
   const locks = before
@@ -73,42 +74,42 @@ export function saveLock(
     : [...state.locks, lock];
 
   if (before && runningFocus(profile) && loosens(before, lock)) {
-    return { ok: false, reason: 'focus' };
+    return 'focus';
   }
   if (bounds) {
     const apps = valuesOf(lock.targets, 'app');
     if (apps.some((app) => bounds.essentialApps.includes(app))) {
-      return { ok: false, reason: 'essential-app' };
+      return 'essential-app';
     }
     // Locks restored from a roomier phone can be cut down one at a time.
     const [was, load] = [loadOf(state.locks), loadOf(locks)];
     const over = LIMITED.find(
       (kind) => load[kind] > Math.max(bounds.limits[kind], was[kind])
     );
-    if (over) return { ok: false, reason: `too-many-${over}` };
+    if (over) return `too-many-${over}`;
   }
   if (!before && !allows(profile, 'locks', locks.length)) {
-    return { ok: false, reason: 'needs-pro' };
+    return 'needs-pro';
   }
-  return { ok: true, change: { replace: { locks } } };
+  return { replace: { locks } };
 }
 
-export function deleteLock(state: LockState, lockId: string): Ruling<'focus'> {
-  if (runningFocus(state.profile)) return { ok: false, reason: 'focus' };
+export function deleteLock(state: LockState, lockId: string): Change | 'focus' {
+  if (runningFocus(state.profile)) return 'focus';
   const locks = state.locks.filter(({ id }) => id !== lockId);
-  return { ok: true, change: { replace: { locks } } };
+  return { replace: { locks } };
 }
 
 /** During focus, website locks cannot go off, nor emergency passes on. */
 export function changeSettings(
   profile: Profile,
   patch: Partial<Settings>
-): Ruling<'focus'> {
+): Change | 'focus' {
   const before = profile.settings;
   const settings = { ...before, ...patch };
   const looser =
     (before.websiteLocks && !settings.websiteLocks) ||
     (settings.skipOptionsEnabled && !before.skipOptionsEnabled);
-  if (looser && runningFocus(profile)) return { ok: false, reason: 'focus' };
-  return { ok: true, change: { profile: { ...profile, settings } } };
+  if (looser && runningFocus(profile)) return 'focus';
+  return { profile: { ...profile, settings } };
 }

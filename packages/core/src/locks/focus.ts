@@ -1,9 +1,9 @@
+import type { Change } from '../model/collections';
 import type { FocusSession } from '../model/lock';
 import type { Profile } from '../model/profile';
 import { allows } from '../pro/free-plan';
 import { MINUTE } from '../time/calendar';
 import { addToDay } from '../time/day-totals';
-import type { Ruling } from './lock-state';
 
 export const FOCUS_LENGTHS = [25, 45, 90, 180] as const;
 export type FocusLength = (typeof FOCUS_LENGTHS)[number];
@@ -32,11 +32,11 @@ export function focusNeeds(
 export function startFocus(
   profile: Profile,
   { id, lengthMin, exitKey }: FocusRequest
-): Ruling<'running' | 'focusMinutes' | 'strictFocus'> {
-  if (runningFocus(profile)) return { ok: false, reason: 'running' };
+): Change | 'running' | 'focusMinutes' | 'strictFocus' {
+  if (runningFocus(profile)) return 'running';
   const strict = exitKey !== undefined;
   const needs = focusNeeds(profile, lengthMin, strict);
-  if (needs) return { ok: false, reason: needs };
+  if (needs) return needs;
 
   const { at, date } = profile.clock;
   const focus: FocusSession = {
@@ -49,29 +49,26 @@ export function startFocus(
     endsAt: at + lengthMin * MINUTE,
     state: 'running',
   };
-  return { ok: true, change: { profile: { ...profile, focus } } };
+  return { profile: { ...profile, focus } };
 }
 
 /** Ends focus early. Strict focus needs the hash of its key. */
 export function breakFocus(
   profile: Profile,
   keyHash?: string
-): Ruling<'not-running' | 'wrong-key'> {
+): Change | 'not-running' | 'wrong-key' {
   const focus = runningFocus(profile);
-  if (!focus) return { ok: false, reason: 'not-running' };
+  if (!focus) return 'not-running';
   if (focus.strict && (!keyHash || keyHash !== focus.exitKeyHash)) {
-    return { ok: false, reason: 'wrong-key' };
+    return 'wrong-key';
   }
   const { at } = profile.clock;
   const focusMinutes = Math.floor((at - focus.startedAt) / MINUTE);
   return {
-    ok: true,
-    change: {
-      profile: {
-        ...profile,
-        focus: { ...focus, endsAt: at, state: 'broken' },
-        today: addToDay(profile.today, { focusMinutes }),
-      },
+    profile: {
+      ...profile,
+      focus: { ...focus, endsAt: at, state: 'broken' },
+      today: addToDay(profile.today, { focusMinutes }),
     },
   };
 }

@@ -1,4 +1,5 @@
 export {
+  opensLeft,
   PASS_HOLD_MS,
   PASS_MINUTES,
   PASSES_A_WEEK,

@@ -1,7 +1,8 @@
+import type { Change } from '../model/collections';
 import type { Lock } from '../model/lock';
 import { allows } from '../pro/free-plan';
 import { runningFocus } from './focus';
-import type { LockState, Ruling } from './lock-state';
+import type { LockState } from './lock-state';
 
 /** The lock that stays on without Pro: the learner's choice, else the oldest. */
 export function keptLock({ profile, locks }: LockState): Lock | null {
@@ -23,7 +24,7 @@ export function locksInForce(state: LockState): Lock[] {
 export function keepLock(
   { profile }: LockState,
   keptLockId: string
-): Ruling<'focus'> {
-  if (runningFocus(profile)) return { ok: false, reason: 'focus' };
-  return { ok: true, change: { profile: { ...profile, keptLockId } } };
+): Change | 'focus' {
+  if (runningFocus(profile)) return 'focus';
+  return { profile: { ...profile, keptLockId } };
 }

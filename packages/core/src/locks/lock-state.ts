@@ -1,4 +1,3 @@
-import type { Change } from '../model/collections';
 import type { Lock } from '../model/lock';
 import type { Profile } from '../model/profile';
 
@@ -6,7 +5,3 @@ export interface LockState {
   profile: Profile;
   locks: readonly Lock[];
 }
-
-/** What to save, or why nothing may be. */
-export type Ruling<Reason extends string> =
-  { ok: true; change: Change } | { ok: false; reason: Reason };

@@ -8,6 +8,7 @@ import {
 
 export const CARDS_PER_ROUND = { min: 3, max: 20 } as const;
 export const MINUTES_PER_TICKET = { min: 1, max: 60 } as const;
+export const DAILY_CAP = { min: 0, max: 50 } as const;
 
 export const targetSchema = z.object({
   type: z.enum(['app', 'site']),
@@ -44,7 +45,7 @@ export const lockSchema = z.object({
     .min(MINUTES_PER_TICKET.min)
     .max(MINUTES_PER_TICKET.max),
   /** Tickets a day; 0 means no cap. */
-  dailyCap: countSchema,
+  dailyCap: z.int().min(DAILY_CAP.min).max(DAILY_CAP.max),
   skipAllowed: z.boolean(),
   deckIds: z.array(idSchema),
   enabled: z.boolean(),

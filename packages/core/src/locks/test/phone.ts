@@ -13,7 +13,6 @@ import {
   type LedgerLine,
   type Lock,
   type Profile,
-  type Ruling,
   type Target,
 } from '../..';
 
@@ -84,9 +83,9 @@ export class Phone {
     return change !== null;
   }
 
-  obey(ruling: Ruling<string>) {
-    if (!ruling.ok) return ruling.reason;
-    this.apply(ruling.change);
+  obey(ruling: Change | string) {
+    if (typeof ruling === 'string') return ruling;
+    this.apply(ruling);
     return 'ok';
   }
 
