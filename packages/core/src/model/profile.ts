@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NO_STREAK } from '../rounds/streak';
 import { toLocalDate } from '../time/calendar';
 import { emptyDay } from '../time/day-totals';
 import { clockStateSchema, type ClockReading } from './clock';
@@ -62,7 +63,7 @@ export function newProfile(reading: ClockReading): Profile {
     passes: [],
     focus: null,
     rounds: [],
-    streak: { current: 0, best: 0, lastDay: null, graceUsedWeek: null },
+    streak: NO_STREAK,
     cleanRun: 0,
     stubCount: 0,
     today: emptyDay(date),

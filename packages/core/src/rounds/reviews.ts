@@ -32,7 +32,7 @@ export function tallyOf(deckId: string, review: Review, sign: 1 | -1): Tally {
   };
 }
 
-/** One row for each deck and day that still has cards. */
+/** One row for each deck and day, leaving out those that cancel. */
 export function sumTallies(tallies: readonly Tally[]): Tally[] {
   const sums = new Map<string, Tally>();
   for (const tally of tallies) {
@@ -44,7 +44,9 @@ export function sumTallies(tallies: readonly Tally[]): Tally[] {
       mastered: tally.mastered + (sum?.mastered ?? 0),
     });
   }
-  return [...sums.values()].filter((sum) => sum.cards !== 0);
+  return [...sums.values()].filter(
+    (sum) => sum.cards !== 0 || sum.mastered !== 0
+  );
 }
 
 export interface DeckProgress {
