@@ -1,6 +1,7 @@
 /** Writes the Essentials cards that are asked in every interface language. */
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { isRightToLeft, LANGUAGES, type Language } from '@earnstile/i18n';
 import type { AuthoredCard } from '../src/authored/to-cards';
 import { createNotation } from './essentials/notation';
 import { createWording, type Phrases } from './essentials/wording';
@@ -9,18 +10,19 @@ import { worldwideCards } from './essentials/worldwide-cards';
 const PHRASES = join(__dirname, 'essentials/phrases');
 const OUTPUT = join(__dirname, '../src/essentials/generated');
 
-function cardsIn(language: string): AuthoredCard[] {
+function cardsIn(language: Language): AuthoredCard[] {
   const phrases: Phrases = JSON.parse(
     readFileSync(join(PHRASES, `${language}.json`), 'utf8')
   );
   // The other English cards spell "metre" and "litre".
   const locale = language === 'en' ? 'en-GB' : language;
-  return worldwideCards(createWording(locale, phrases), createNotation(locale));
+  return worldwideCards(
+    createWording(locale, phrases),
+    createNotation(locale, isRightToLeft(language))
+  );
 }
 
-const languages = readdirSync(PHRASES).map((file) => basename(file, '.json'));
-
-for (const language of languages) {
+for (const language of LANGUAGES) {
   const rows = cardsIn(language).map((card) => JSON.stringify(card));
   writeFileSync(
     join(OUTPUT, `${language}.json`),
@@ -29,11 +31,9 @@ for (const language of languages) {
 }
 
 // English loads its own together with the cards that only it has.
-const loaders = languages
-  .filter((language) => language !== 'en')
-  .map(
-    (language) => `  ['${language}', () => import('./${language}.json')],\n`
-  );
+const loaders = LANGUAGES.filter((language) => language !== 'en').map(
+  (language) => `  ['${language}', () => import('./${language}.json')],\n`
+);
 writeFileSync(
   join(OUTPUT, 'index.ts'),
   `// Made by scripts/build-essentials.ts.
@@ -45,4 +45,4 @@ export const translations = new Map<string, () => Promise<{ default: AuthoredCar
 ${loaders.join('')}]);
 `
 );
-console.log(`${languages.length} languages`);
+console.log(`${LANGUAGES.length} languages`);

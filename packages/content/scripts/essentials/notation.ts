@@ -10,7 +10,6 @@ export interface Notation {
   amountWithGap(value: number, unit: string): string;
 }
 
-const RIGHT_TO_LEFT = new Set(['ar', 'fa', 'he']);
 const START_LEFT_TO_RIGHT = '\u2066';
 const END_LEFT_TO_RIGHT = '\u2069';
 const NO_BREAK_SPACE = '\u00A0';
@@ -22,7 +21,7 @@ const DIVIDES_WITH_COLON = new Set(
 
 const NUMBER = /(\d+(?:\.(\d+))?)(%?)/g;
 
-export function createNotation(locale: string): Notation {
+export function createNotation(locale: string, rightToLeft: boolean): Notation {
   const figures: Notation['figures'] = (text) =>
     text.replace(NUMBER, (_, value: string, decimals = '', percent: string) =>
       new Intl.NumberFormat(locale, {
@@ -44,9 +43,7 @@ export function createNotation(locale: string): Notation {
     const text = figures(working)
       .replaceAll('÷', DIVIDES_WITH_COLON.has(locale) ? ':' : '÷')
       .replace(/ (?!=)/g, NO_BREAK_SPACE);
-    return RIGHT_TO_LEFT.has(locale)
-      ? START_LEFT_TO_RIGHT + text + END_LEFT_TO_RIGHT
-      : text;
+    return rightToLeft ? START_LEFT_TO_RIGHT + text + END_LEFT_TO_RIGHT : text;
   }
 
   return {
