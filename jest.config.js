@@ -14,9 +14,14 @@ const UNTRANSPILED = [
   'dom',
   'entities',
   'pbf',
+  'unpdf',
 ];
 
 const shared = {
+  // Exported only for `import`, which Jest turns into `require`.
+  moduleNameMapper: {
+    '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs',
+  },
   modulePathIgnorePatterns: ['<rootDir>/(apps/mobile|dev)/dist/'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED.join('|')})`,
@@ -65,6 +70,7 @@ module.exports = {
             plugins: [
               '@babel/plugin-transform-export-namespace-from',
               '@babel/plugin-transform-dynamic-import',
+              'babel-plugin-transform-import-meta',
               '@babel/plugin-transform-modules-commonjs',
             ],
           },
