@@ -3,6 +3,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { BUNDLED_PICTURE } from '@earnstile/core';
 import { bundledDecks, loadBundledCards } from '../src';
+import { CONCEPTS } from '../src/packs/concepts';
+import { COVERS } from '../src/packs/covers';
 import { drawPicture } from './pictures/draw-picture';
 
 const OUTPUT = join(__dirname, '../src/pictures/generated/pictures.ts');
@@ -19,6 +21,8 @@ async function picturesOnCards(): Promise<string[]> {
 /** Each gives picture names: a Fluent emoji's, or `flag-<country code>`. */
 const SOURCES: readonly (() => string[] | Promise<string[]>)[] = [
   picturesOnCards,
+  () => CONCEPTS.flatMap(({ picture }) => picture ?? []),
+  () => Object.values(COVERS),
 ];
 
 async function buildPictures(): Promise<void> {

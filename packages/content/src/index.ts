@@ -1,15 +1,27 @@
 import type { Card } from '@earnstile/core';
 import type { BundledDeck, DeckEntry } from './bundled-deck';
 import { essentials } from './essentials';
+import { packs } from './packs';
 import { themes } from './themes';
 
 export type { BundledDeck } from './bundled-deck';
+export {
+  loadClip,
+  loadPackEntries,
+  meaningLanguage,
+  packCover,
+  type ClipSource,
+  type PackEntry,
+} from './packs';
 export { loadPicture } from './pictures/load-picture';
 
-const DECKS: readonly DeckEntry[] = [essentials, ...themes];
+const DECKS: readonly DeckEntry[] = [essentials, ...packs, ...themes];
 
 export function bundledDecks(uiLanguage: string): readonly BundledDeck[] {
-  return DECKS.map((deck) => ({ id: deck.id, ...deck.describe(uiLanguage) }));
+  return DECKS.map((deck) => ({
+    id: deck.id,
+    ...deck.describe(uiLanguage),
+  })).filter(({ cardCount }) => cardCount > 0);
 }
 
 /** A built-in deck's cards in the order they are first dealt, or none. */
