@@ -5,7 +5,7 @@ import conversions from './questions/conversions.json';
 import equalValues from './questions/equal-values.json';
 import type { Wording } from './wording';
 
-/** Asked as a bare sum, or through a phrase whose values may be `a, b` lists. */
+/** Asked as a bare sum, or through a phrase and its values. */
 type Asking =
   { sum: string } | { ask: string; values: Record<string, string | undefined> };
 
@@ -21,14 +21,14 @@ type NumberQuestion = Asking & {
 
 function promptOf(
   question: Asking,
-  { say, list }: Wording,
+  { say }: Wording,
   { sum, figures }: Notation
 ): string {
   if ('sum' in question) return sum(question.sum);
   const values = Object.entries(question.values).map(([slot, value = '']) => [
     slot,
     // A degree sign would slip to the other side of its number in Arabic.
-    value.endsWith('°') ? sum(value) : list(value.split(', ').map(figures)),
+    value.endsWith('°') ? sum(value) : figures(value),
   ]);
   return say(question.ask, Object.fromEntries(values));
 }

@@ -12,9 +12,9 @@ export interface Wording {
 
 type NameType = 'region' | 'language' | 'currency';
 
-/** Where CLDR's name has a slip of grammar or is unlike its neighbours. */
+/** Where CLDR's name has a slip of grammar or is not the everyday one. */
 const CORRECTED_NAMES: Record<string, Record<string, string>> = {
-  ar: { INR: 'روبية هندية' },
+  ar: { INR: 'روبية هندية', LBP: 'ليرة لبنانية' },
   ja: { '003': '北アメリカ' },
 };
 
