@@ -1,4 +1,7 @@
+import { useFreshEntitlement } from '../features/pro/use-fresh-entitlement';
+
 /** Keeps the world outside the app in step with it, whichever screen shows. */
 export function Effects(): null {
+  useFreshEntitlement();
   return null;
 }
