@@ -20,6 +20,8 @@ export interface Formats {
   number(value: number): string;
   /** +8 or −5. */
   signed(value: number): string;
+  /** 0042. */
+  serial(value: number): string;
   /** From a share between 0 and 1. */
   percent(share: number): string;
   money(amount: number, currency: string): string;
@@ -53,6 +55,8 @@ export function createFormats(locale: string): Formats {
   return {
     number,
     signed: (value) => `${value < 0 ? '−' : '+'}${number(Math.abs(value))}`,
+    serial: (value) =>
+      numbers({ minimumIntegerDigits: 4, useGrouping: false }).format(value),
     percent: (share) => numbers({ style: 'percent' }).format(share),
     money: (amount, currency) =>
       numbers({ style: 'currency', currency }).format(amount),

@@ -39,3 +39,4 @@ export { textScale } from './theme/platform-type';
 export * from './theme/theme';
 export { typeStyle, type TextVariant } from './theme/type-scale';
 export * from './tokens';
+export * from './components/spotlight';

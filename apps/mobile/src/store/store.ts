@@ -57,7 +57,7 @@ export class Store {
 
   change<Refusal extends string = never>(
     rule: Rule<Refusal>
-  ): Promise<Outcome<Refusal>> {
+  ): Promise<Outcome<NoInfer<Refusal>>> {
     return this.inTurn(async (): Promise<Outcome<Refusal>> => {
       const settled = this.settled();
       const { locks, decks } = this.state.getState();
@@ -86,7 +86,7 @@ export class Store {
   /** Puts a snapshot in place of everything stored, in one commit. */
   replaceAll<Refusal extends string = never>(
     rule: (context: RuleContext) => Snapshot | Refusal
-  ): Promise<Outcome<Refusal>> {
+  ): Promise<Outcome<NoInfer<Refusal>>> {
     return this.change<Refusal>((context) => {
       const ruling = rule(context);
       if (typeof ruling === 'string') return ruling;

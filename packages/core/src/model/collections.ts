@@ -41,6 +41,15 @@ export function kindOf(name: CollectionName): CollectionKind {
   return name.split('/', 1)[0] as CollectionKind;
 }
 
+/** A deck's cards or reviews under their collection's name, for a change. */
+export function ofDeck<Kind extends PerDeckKind>(
+  kind: Kind,
+  deckId: string,
+  items: Items<Kind>
+): Partial<Collections> {
+  return { [`${kind}/${deckId}`]: items } as Partial<Collections>;
+}
+
 /** What a rule asks to have saved. It is saved whole or not at all. */
 export interface Change {
   profile?: Profile;

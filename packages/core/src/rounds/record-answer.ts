@@ -1,5 +1,5 @@
 import type { CardRef } from '../model/card';
-import type { Change } from '../model/collections';
+import { ofDeck, type Change } from '../model/collections';
 import type { Profile } from '../model/profile';
 import type { Review } from '../model/review';
 import { addToDay } from '../time/day-totals';
@@ -38,7 +38,7 @@ export function recordAnswer(
         ? [{ at, date, delta: earned, reason: 'earn', ref: roundId }]
         : [],
       tallies: sumTallies([...moved, tallyOf(deckId, review, 1)]),
-      [`reviews/${deckId}`]: [review],
+      ...ofDeck('reviews', deckId, [review]),
     },
   };
 }

@@ -37,6 +37,7 @@ const additions = plugin(({ addUtilities }) => {
     'text-end': { textAlign: web ? 'end' : 'right' },
     'pointer-events-none': { pointerEvents: 'none' },
     'pointer-events-box-none': { pointerEvents: 'box-none' },
+    'pointer-events-box-only': { pointerEvents: 'box-only' },
     column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
   });
 });

@@ -1,0 +1,1 @@
+export { StubsScreen as default } from '../src/features/wallet/stubs-screen';

@@ -1,0 +1,1 @@
+export { WalletScreen as default } from '../src/features/wallet/wallet-screen';

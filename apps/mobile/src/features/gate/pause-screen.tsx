@@ -1,0 +1,96 @@
+import { SECOND } from '@earnstile/core';
+import {
+  Box,
+  Button,
+  ChipGroup,
+  NightScreen,
+  Ring,
+  Spotlight,
+  Text,
+} from '@earnstile/ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GateRequest } from '../../services';
+import { useApp, useStore } from '../../store';
+import { TargetIcon } from '../apps/target-icon';
+import { turnBack } from './actions';
+
+const PAUSE_MS = 3 * SECOND;
+const PURPOSES = ['reply', 'lookUp', 'rest'] as const;
+
+interface PauseScreenProps {
+  request: GateRequest;
+  onContinue: () => void;
+}
+
+/** A moment to think. The purpose is for the learner alone, and is kept nowhere. */
+export function PauseScreen({
+  request,
+  onContinue,
+}: PauseScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const walkAways = useApp((state) => state.profile.today.walkAways);
+  const [purpose, setPurpose] = useState<string | null>(null);
+  const [waited, setWaited] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const leave = (): void => {
+    setLeaving(true);
+    void turnBack(store, request).finally(() => setLeaving(false));
+  };
+
+  return (
+    <NightScreen
+      testID="gate-pause"
+      footer={
+        <>
+          <Button
+            testID="walk-away"
+            label={t('gate.nothingLeave')}
+            busy={leaving}
+            onPress={leave}
+          />
+          <Button
+            testID="continue"
+            variant="outline"
+            label={t('common.continue')}
+            disabled={!waited}
+            onPress={onContinue}
+          />
+        </>
+      }
+    >
+      <Box tw="grow items-center justify-center gap-5 pt-4">
+        <Ring size={168} thickness={6} from={0} share={1} duration={PAUSE_MS}>
+          <TargetIcon target={request.target} size="xl" />
+        </Ring>
+        <Spotlight tw="w-full max-w-72 gap-2">
+          <Text role="heading" variant="title" tw="text-center">
+            {t('gate.question')}
+          </Text>
+          <Text variant="detail" color="muted" tw="text-center">
+            {walkAways > 0
+              ? t('gate.walkedAway', { count: walkAways })
+              : t('gate.breathe')}
+          </Text>
+        </Spotlight>
+        <ChipGroup
+          tw="w-full justify-center"
+          label={t('gate.question')}
+          options={PURPOSES.map((value) => ({
+            value,
+            label: t(`gate.purpose.${value}`),
+          }))}
+          value={purpose}
+          onChange={setPurpose}
+        />
+      </Box>
+    </NightScreen>
+  );
+}
