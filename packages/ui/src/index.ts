@@ -19,6 +19,7 @@ export * from './components/icon';
 export * from './components/loading';
 export * from './components/logo';
 export * from './components/night-screen';
+export * from './components/option-tile';
 export * from './components/press';
 export * from './components/progress-bar';
 export * from './components/ring';
