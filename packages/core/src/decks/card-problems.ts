@@ -6,9 +6,20 @@ export type CardProblem =
   | 'no-gap'
   | 'not-true-or-false'
   | 'pair-count'
-  | 'half-pair';
+  | 'half-pair'
+  | 'too-long';
+
+/** In characters. A card is stored whole, and Android cannot read a huge row. */
+export const MAX_CARD_LENGTH = 50_000;
 
 const isBlank = (text: string): boolean => text.trim() === '';
+
+/** Everything that is written on a card. */
+function textsOf(card: CardContent): string[] {
+  const { prompt, answer, hint = '', explanation = '', choices = [] } = card;
+  const pairs = card.pairs?.flatMap(({ left, right }) => [left, right]) ?? [];
+  return [prompt, answer, hint, explanation, ...choices, ...pairs];
+}
 
 /** What keeps a card from being saved, wherever it came from. */
 export function cardProblems(card: CardContent): CardProblem[] {
@@ -30,5 +41,8 @@ export function cardProblems(card: CardContent): CardProblem[] {
   else if (card.mode === 'truefalse' && !/^(true|false)$/.test(card.answer)) {
     problems.push('not-true-or-false');
   }
+
+  const length = textsOf(card).reduce((sum, text) => sum + text.length, 0);
+  if (length > MAX_CARD_LENGTH) problems.push('too-long');
   return problems;
 }

@@ -2,19 +2,15 @@ import type { LocalDate } from '../model/primitives';
 import type { Profile } from '../model/profile';
 import { daysBetween } from '../time/calendar';
 
-export type ExamPace =
-  { state: 'coming'; daysLeft: number; perDay: number } | { state: 'passed' };
-
 /** How many cards a day master the rest in time. The exam day counts as one. */
 export function examPace(
   today: LocalDate,
   examDate: LocalDate,
   unmastered: number
-): ExamPace {
+): number | 'passed' {
   const daysLeft = daysBetween(today, examDate);
-  if (daysLeft < 0) return { state: 'passed' };
-  const perDay = Math.ceil(unmastered / Math.max(daysLeft, 1));
-  return { state: 'coming', daysLeft, perDay };
+  if (daysLeft < 0) return 'passed';
+  return Math.ceil(unmastered / Math.max(daysLeft, 1));
 }
 
 /** Null takes the date away. */

@@ -1,5 +1,6 @@
 export type { Outcome, ReadRefusal } from '../outcome';
 export type { Work } from '../work';
+export { finishCard } from './choose-mode';
 export { draftCards, editDraft } from './draft-cards';
 export { findDuplicates, type Duplicate } from './duplicates';
 export { sourceFromCards } from './source';

@@ -5,7 +5,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { useLoaded } from '../../shell/use-loaded';
-import { useServices } from '../../store';
+import { usePictureUri } from '../decks/unsaved-pictures';
 
 interface CardPictureProps {
   imageUri: string;
@@ -20,16 +20,14 @@ export function CardPicture({
   height,
   width = height,
 }: CardPictureProps): ReactNode {
-  const { pictures } = useServices();
+  const uriOf = usePictureUri();
   const bundled = imageUri.startsWith(BUNDLED_PICTURE);
   const [broken, setBroken] = useState<string>();
   const source = useLoaded(
     useCallback(
       () =>
-        (bundled ? loadPicture(imageUri) : pictures.uri(imageUri)).catch(
-          () => null
-        ),
-      [bundled, imageUri, pictures]
+        (bundled ? loadPicture(imageUri) : uriOf(imageUri)).catch(() => null),
+      [bundled, imageUri, uriOf]
     )
   );
   if (source === null || broken === imageUri) return null;

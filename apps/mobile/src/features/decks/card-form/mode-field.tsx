@@ -1,0 +1,49 @@
+import { CARD_MODES, type CardMode } from '@earnstile/core';
+import { Box, OptionTile, type Glyph } from '@earnstile/ui';
+import Image from 'lucide-react-native/icons/image';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import ToggleLeft from 'lucide-react-native/icons/toggle-left';
+import type { ReactNode } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { CardValues } from './card-values';
+
+const ICONS: Record<CardMode, Glyph> = {
+  choice: ListChecks,
+  typed: Keyboard,
+  truefalse: ToggleLeft,
+  gap: TextCursorInput,
+  match: Shuffle,
+  picture: Image,
+};
+
+export function ModeField(): ReactNode {
+  const { t } = useTranslation();
+  const { clearErrors } = useFormContext<CardValues>();
+  const { field } = useController<CardValues, 'mode'>({ name: 'mode' });
+  return (
+    <Box
+      role="radiogroup"
+      aria-label={t('decks.card.mode')}
+      tw="flex-row flex-wrap gap-2"
+    >
+      {CARD_MODES.map((mode) => (
+        <OptionTile
+          key={mode}
+          role="radio"
+          tw="grow basis-[30%]"
+          icon={ICONS[mode]}
+          label={t(`decks.mode.${mode}`)}
+          selected={mode === field.value}
+          onPress={() => {
+            field.onChange(mode);
+            clearErrors();
+          }}
+        />
+      ))}
+    </Box>
+  );
+}
