@@ -9,6 +9,7 @@ import { readDeckFile } from './share/read-deck-file';
 import { hasSignature } from './signature';
 import { decode } from './text/decode';
 import { readText } from './text/read-text';
+import type { Origin } from './text/rows';
 import { Archive } from './unpack/archive';
 import { attempt, type Pacer, type Work } from './work';
 
@@ -25,7 +26,6 @@ export interface ReadFileOptions extends Work {
 }
 
 const ANKI_NAME = /\.(?:apkg|colpkg)$/i;
-const TABLE_NAME = /\.[ct]sv$/i;
 const WORKBOOK_NAME = /\.(?:xls[xmb]?|ods|numbers)$/i;
 /** A tag and then another, since a deck about HTML may open with one. */
 const DOCUMENT =
@@ -37,6 +37,11 @@ function wrongKind(name: string, archive?: Archive): Refused {
   return WORKBOOK_NAME.test(name) || archive?.has('xl/workbook.xml')
     ? new Refused('spreadsheet')
     : new Refused('unsupported');
+}
+
+function originOf(name: string): Origin {
+  if (/\.[ct]sv$/i.test(name)) return 'table-file';
+  return /\.json$/i.test(name) ? 'json-file' : 'file';
 }
 
 function readContent(
@@ -59,7 +64,7 @@ function readContent(
   if (ANKI_NAME.test(name) || DOCUMENT.test(text) || text.includes('\0')) {
     throw wrongKind(name);
   }
-  return readText(text, TABLE_NAME.test(name) ? 'table-file' : 'file', pacer);
+  return readText(text, originOf(name), pacer);
 }
 
 /** Reads any file that can hold a deck. Its content says what kind it is. */

@@ -1,4 +1,3 @@
-import { GAP } from '@earnstile/core';
 import type { DraftNotice, Entry, FoundCard } from '../drafts/types';
 import type { PictureSet } from '../pictures';
 import { clozeCard } from './cloze';
@@ -58,13 +57,13 @@ function clozeEntry(
   }
 
   const extra = readSide(render(template.back, values));
-  const card = clozeCard(text.text, ord + 1, extra.text);
+  const { card, hasGap } = clozeCard(text.text, ord + 1, extra.text);
   const imageUri = pictureOn(text, pictures);
   if (imageUri) Object.assign(card, { mode: 'picture', imageUri });
   return {
     row,
     card,
-    problem: card.prompt.includes(GAP) ? undefined : 'gap-gone',
+    problem: hasGap ? undefined : 'gap-gone',
     notices: noticesFor([text, extra], imageUri ? 1 : 0),
   };
 }

@@ -79,13 +79,14 @@ function cardFor(
   return card;
 }
 
-/** The card that hides every gap of one number. With no such gap, none is hidden. */
+/** The card that hides every gap of one number, and whether there is any. */
 export function clozeCard(
   text: string,
   number: number,
   extra: string
-): FoundCard {
-  return cardFor(parse(text).parts, number, extra);
+): { card: FoundCard; hasGap: boolean } {
+  const { parts, numbers } = parse(text);
+  return { card: cardFor(parts, number, extra), hasGap: numbers.has(number) };
 }
 
 /** One card a number. A text with no whole gap stays one card, to be flagged. */

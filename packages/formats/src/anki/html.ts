@@ -73,7 +73,8 @@ const parser = new Parser({
       hidden !== undefined ||
       (style !== undefined && HIDING_STYLE.test(style));
     const isPre = parent?.isPre || name === 'pre';
-    open.push({ start: text.length, isHidden, isPre });
+    const start = text ? text.length + pending.length : 0;
+    open.push({ start, isHidden, isPre });
     if (isHidden) return;
 
     if (name === 'br') pending = pending[0] === '\n' ? '\n\n' : '\n';

@@ -1,5 +1,5 @@
 import { fromBase64url, toBase64url } from '@exodus/bytes/base64.js';
-import { FlateErrorCode, strFromU8, strToU8, Unzlib, zlibSync } from 'fflate';
+import { strFromU8, strToU8, Unzlib, zlibSync } from 'fflate';
 import { MAX_UNPACKED_LINK_BYTES } from '../limits';
 import { Refused } from '../outcome';
 import { Budget, Collector, pieces } from '../unpack/budget';
@@ -20,11 +20,25 @@ export function packPayload(value: unknown): string | null {
   return toBase64url(zlibSync(json, { level: 9 })) + END;
 }
 
+/** Every character is valid, so only a lost end can be at fault. */
+function payloadBytes(payload: string): Uint8Array {
+  if (!payload.endsWith(END)) throw new Refused('cut-off');
+  try {
+    return fromBase64url(payload.slice(0, -END.length));
+  } catch {
+    throw new Refused('cut-off');
+  }
+}
+
 function inflate(packed: Uint8Array): Uint8Array {
   const output = new Collector(new Budget(MAX_UNPACKED_LINK_BYTES));
   const stream = new Unzlib(output.take);
   for (const piece of pieces(packed, PIECE_BYTES)) stream.push(piece);
-  stream.push(new Uint8Array(), true);
+  try {
+    stream.push(new Uint8Array(), true);
+  } catch {
+    throw new Refused('cut-off');
+  }
   return output.bytes();
 }
 
@@ -32,18 +46,11 @@ const checksumOf = (packed: Uint8Array): string =>
   packed.subarray(-CHECKSUM_BYTES).join();
 
 export function unpackPayload(payload: string): unknown {
-  if (!payload.endsWith(END)) throw new Refused('cut-off');
-  try {
-    const packed = fromBase64url(payload.slice(0, -END.length));
-    const json = inflate(packed);
-    // fflate writes zlib's checksum but does not verify it.
-    if (checksumOf(zlibSync(json, { level: 0 })) !== checksumOf(packed)) {
-      throw new Refused('damaged');
-    }
-    return JSON.parse(strFromU8(json));
-  } catch (error) {
-    const ranOut =
-      (error as { code?: unknown }).code === FlateErrorCode.UnexpectedEOF;
-    throw ranOut ? new Refused('cut-off') : error;
+  const packed = payloadBytes(payload);
+  const json = inflate(packed);
+  // fflate writes zlib's checksum but does not verify it.
+  if (checksumOf(zlibSync(json, { level: 0 })) !== checksumOf(packed)) {
+    throw new Refused('damaged');
   }
+  return JSON.parse(strFromU8(json));
 }

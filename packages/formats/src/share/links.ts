@@ -88,14 +88,24 @@ function linkContent(value: unknown): LinkContent {
   return { kind, deck: { ...deck, cards: deck.cards.map(linkCard) } };
 }
 
-const FRAGMENT = /(?:^|#)(\d{1,3})\.([\w-]*)/;
+/** A bare fragment is known by the "eN" that zlib's header becomes. */
+const FRAGMENT = /(?:#|%23|^(?=\d+\.eN))(\d{1,3})\.([\w-]*)/g;
+
+/** The longest, since a message may also say "my #1." */
+function findFragment(text: string): string[] {
+  let longest: string[] = [];
+  for (const match of text.trim().matchAll(FRAGMENT)) {
+    if (match[0].length > (longest[0]?.length ?? 0)) longest = match;
+  }
+  return longest;
+}
 
 /**
  * Reads a link under any base, a message that holds one, or just the fragment.
  * The payload, not the path, says what kind it is.
  */
 export function readLink(text: string): Outcome<LinkContent, LinkRefusal> {
-  const [, format, payload = ''] = FRAGMENT.exec(text.trim()) ?? [];
+  const [, format, payload = ''] = findFragment(text);
   if (format === undefined) return { ok: false, reason: 'not-a-link' };
   if (Number(format) > FORMAT) return { ok: false, reason: 'newer-version' };
   if (payload.length > MAX_LINK_LENGTH) {

@@ -1,11 +1,12 @@
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*';
+const MONTH =
+  '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?';
 
 /** What a spreadsheet would run, or turn into a number, date, time or flag. */
 const NOT_TEXT = new RegExp(
   `^'*(?:[\\t\\r\\n]|\\s*(?:${[
     '[=+\\-@＝＋－＠]',
     '[$€£(.]?\\d[\\d\\s.,:/%)$€£-]*(?:e[+-]?\\d+|[ap]m?)?$',
-    `(?:\\d+[ /-])?${MONTH}[ /-]\\d[\\d ,/-]*$`,
+    `(?:\\d+[ /-])?${MONTH}[ /-]?\\d[\\d ,/-]*$`,
     `\\d+[ /-]${MONTH}$`,
     '(?:true|false)$',
   ].join('|')}))`,

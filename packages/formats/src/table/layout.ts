@@ -3,7 +3,10 @@ import { columnsFor, roleOf, type Role } from './roles';
 import { isFilled, MAX_COLUMNS, type Row, type Table } from './table';
 
 /** For each part of a card, the columns that may hold it. */
-export type Layout = Record<Exclude<Role, 'language' | 'other'>, number[]>;
+export type Layout = Record<
+  Exclude<Role, 'language' | 'other'> | 'spare',
+  number[]
+>;
 
 export function widthOf({ header, rows }: Table): number {
   const widest = rows.reduce(
@@ -54,6 +57,7 @@ export function layoutOf(table: Table): Layout {
   return {
     prompt,
     answer,
+    spare,
     explanation: named('explanation'),
     hint: named('hint'),
     choice: named('choice'),

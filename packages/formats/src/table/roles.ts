@@ -36,16 +36,21 @@ const MEANINGS = new Map<string, Meaning>([
     ),
 ]);
 
-/** As in "Option B", "choice2", "Front text" and "Word (Spanish)". */
-const QUALIFIER =
-  /\s*\(.*\)$|[\s_-]*\d+$|[\s_-][a-h]$|[\s_-]*(?:text|side|word|translation|meaning)$/i;
+/** As in "Front text" and "Word (Spanish)". */
+const QUALIFIER = /\s*\(.*\)$|(?:text|side|word|translation|meaning)$/i;
+/** As in "Option B" and "choice2". "Question 1" is a card, not a column. */
+const ORDINAL = /\d+$|[\s_-][a-h]$/i;
+const REPEATING: readonly Role[] = ['choice', 'distractor', 'left', 'right'];
 
 function meaningOf(name: string): Meaning | undefined {
   if (name.length > MAX_NAME_LENGTH) return undefined;
-  return (
-    MEANINGS.get(fold(name)) ??
-    MEANINGS.get(fold(name.trim().replace(QUALIFIER, '')))
-  );
+  const without = (part: RegExp): Meaning | undefined =>
+    MEANINGS.get(fold(name.trim().replace(part, '')));
+  const meaning =
+    MEANINGS.get(name) ?? MEANINGS.get(fold(name)) ?? without(QUALIFIER);
+  if (meaning) return meaning;
+  const counted = without(ORDINAL);
+  return counted && REPEATING.includes(counted.role) ? counted : undefined;
 }
 
 export function roleOf(name: string): Role | undefined {

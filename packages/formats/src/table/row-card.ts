@@ -64,11 +64,19 @@ function applyMode(card: FoundCard, name: string): void {
   }
 }
 
+/** An item whose keys are all unlike the others' gives its own first two. */
+function sidesIn(cells: Cells, layout: Layout): string[] {
+  const has = (at: number): boolean => cells[at] !== undefined;
+  return layout.prompt.some(has) || layout.answer.some(has)
+    ? [cellIn(cells, layout.prompt), cellIn(cells, layout.answer)]
+    : layout.spare.filter(has).map((at) => cellIn(cells, [at]));
+}
+
 export function rowCard(cells: Cells, layout: Layout): FoundCard {
-  const prompt = cellIn(cells, layout.prompt);
+  const [prompt = '', answer = ''] = sidesIn(cells, layout);
   const card: FoundCard = {
     prompt: prompt.includes(GAP) ? prompt.replace(BLANK, GAP) : prompt,
-    answer: cellIn(cells, layout.answer),
+    answer,
   };
   const hint = cellIn(cells, layout.hint);
   if (hint && hint !== card.prompt && hint !== card.answer) card.hint = hint;

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { isFilled, type Row } from '../table/table';
 import type { Pacer } from '../work';
 import { addRow } from './head';
-import { countLineBreaks, lineEnd } from './lines';
+import { countLineBreaks, endsInQuotes, lineEnd } from './lines';
 
 const SLICE_LENGTH = 32_768;
 
@@ -44,9 +44,7 @@ function cutOffLine(text: string, delimiter: string): number {
   let at = text.lastIndexOf('"');
   while (at > 1 && text[at - 1] === '"') at = text.lastIndexOf('"', at - 2);
   const opensLastCell =
-    at > 0 &&
-    text[at - 1] === delimiter &&
-    text.slice(0, at).replace(/[^"]+/g, '').length % 2 === 0;
+    at > 0 && text[at - 1] === delimiter && !endsInQuotes(text.slice(0, at));
   return opensLastCell ? countLineBreaks(text.slice(0, at)) + 1 : 0;
 }
 

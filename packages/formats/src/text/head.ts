@@ -26,6 +26,11 @@ function hasGapBelow(rows: readonly Row[], at: number): boolean {
   return next.line > row.line + 1 + countLineBreaks(row.cells.join(''));
 }
 
+/** Whether it was split at punctuation, in a table that has no such spaces. */
+const isProse = (row: Row, below: readonly Row[]): boolean =>
+  row.cells[1]?.[0] === ' ' &&
+  below.every(({ cells }) => cells[1]?.[0] !== ' ');
+
 /** Rows above a header are narrower than it, or stand apart from it. */
 function findHeader(rows: readonly Row[]): number {
   const top = rows.slice(0, MAX_LINES_ABOVE_HEADER + 1);
@@ -33,10 +38,8 @@ function findHeader(rows: readonly Row[]): number {
     if (!isHeader(row.cells.slice(0, MAX_COLUMNS))) return false;
     const width = filled(row).length;
     const wide = top.slice(0, at).filter((up) => filled(up).length >= width);
-    const isProse = ({ cells }: Row): boolean =>
-      cells[1]?.[0] === ' ' && row.cells[1]?.[0] !== ' ';
     return (
-      wide.every(isProse) ||
+      wide.every((up) => isProse(up, [row])) ||
       (wide.length <= 2 && hasGapBelow(rows, at - 1) && !hasGapBelow(rows, at))
     );
   });
@@ -47,25 +50,29 @@ function findHeader(rows: readonly Row[]): number {
  * It is a title only if it is marked as one or stands apart from the cards.
  */
 function countTitleRows(rows: readonly Row[]): number {
-  const firstCard = rows
-    .slice(0, MAX_LINES_ABOVE_HEADER)
-    .findIndex((row) => filled(row).length > 1 || row.cells.some(hasCloze));
-  if (firstCard <= 0) return 0;
-  const isDoubleSpaced = [firstCard, firstCard + 1].every(
-    (at) => hasGapBelow(rows, at) || (at > firstCard && !rows[at + 1])
+  const top = rows.slice(0, MAX_LINES_ABOVE_HEADER);
+  const firstCard = top.findIndex(
+    (row, at) =>
+      row.cells.some(hasCloze) ||
+      (filled(row).length > 1 &&
+        !(at === 0 && top.length > 2 && isProse(row, top.slice(1))))
   );
+  if (firstCard <= 0) return 0;
+  const [first = '', ...padding] = rows[0]?.cells ?? [];
+  const isDoubleSpaced = padding.length > 0 && hasGapBelow(rows, firstCard);
   for (let at = 0; at < firstCard && !isDoubleSpaced; at += 1) {
     if (hasGapBelow(rows, at)) return at + 1;
   }
-  const [first = '', ...rest] = rows[0]?.cells ?? [];
-  return Number((rest.length === 0 ? MARKED_TITLE : REMARK).test(first));
+  return Number((padding.length === 0 ? MARKED_TITLE : REMARK).test(first));
 }
 
-/** `A,B,C` in a header are a quiz's options, while `A` alone is the answer. */
+const OPTION_NAME = /^(?:answer ?)?([a-h])$|^answer ?(\d)\b.*/i;
+
+/** `A,B,C` or `Answer 1,Answer 2` are a quiz's options, but `A` is the answer. */
 function columnNames(cells: readonly string[]): string[] {
   const names = cells.slice(0, MAX_COLUMNS).map((cell) => cell.trim());
-  return names.some((name) => /^b$/i.test(name))
-    ? names.map((name) => name.replace(/^[a-h]$/i, 'Option $&'))
+  return names.filter((name) => OPTION_NAME.test(name)).length > 1
+    ? names.map((name) => name.replace(OPTION_NAME, 'Option $1$2'))
     : names;
 }
 

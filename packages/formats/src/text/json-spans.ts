@@ -1,5 +1,6 @@
 import { jsonrepair } from 'jsonrepair';
 import { Refused } from '../outcome';
+import { isHeader } from '../table/roles';
 
 /** A stretch of text that is one JSON value, or the start of one. */
 export interface JsonSpan {
@@ -11,10 +12,13 @@ export interface JsonSpan {
 
 const KEY = String.raw`\{\s*(?:"[^"\n]*"|['“][^'”\n]{0,80}['”]|\w{1,40}) ?:(?!:)`;
 const LIST = String.raw`\[\s*(?:\/\/.*\s*)?(?:\{\s*["'“\w}]|\[\s*["'\d]|")`;
-/** At the start of a line, or after a fence or the colon of an introduction. */
-const OPENING = String.raw`(^[ \t]{0,40}|: |\`\`\`\w{0,5} ?)(?:${LIST}|${KEY})`;
-/** What may follow a value on its line. After a table's cell comes more. */
-const CLOSING = /^[,;.]? *(?:$|\n|```)|^\.? [A-Z]/;
+const OPENING = `${LIST}|${KEY}`;
+/** Around a value that has its lines to itself, unlike one in a table's cell. */
+const ALONE_BEFORE = /(?:^|\n|```\w*)[ \t]*$/;
+const ALONE_AFTER = /^[,;]? *(?:$|\n|```)/;
+const MARGIN = 40;
+const KEY_NAME = /[^\s"'“”{},:]{1,40}(?=["'”]? ?:)/g;
+const KEYS_LENGTH = 1000;
 
 /**
  * A bracket, a closing fence, or a string. A string ends only at a quote that
@@ -44,15 +48,32 @@ function spanFrom(text: string, start: number): JsonSpan {
   return { start, end: text.length, open };
 }
 
+function hasCardKeys(text: string, { start, end }: JsonSpan): boolean {
+  const first = text.slice(start, Math.min(end, start + KEYS_LENGTH));
+  return isHeader([...new Set(first.match(KEY_NAME))]);
+}
+
 /** The JSON in a text. Given the prose too, jsonrepair would make items of it. */
-export function* jsonSpans(text: string): Generator<JsonSpan, undefined> {
-  if (!text.includes('{') && !text.includes('[')) return;
-  const opening = new RegExp(OPENING, 'gm');
+export function* jsonSpans(text: string): Generator<JsonSpan> {
+  const opening = new RegExp(OPENING, 'g');
   for (let match; (match = opening.exec(text));) {
-    const span = spanFrom(text, match.index + (match[1]?.length ?? 0));
-    if (CLOSING.test(text.slice(span.end, span.end + 20))) yield span;
+    const span = spanFrom(text, match.index);
+    const standsAlone =
+      ALONE_BEFORE.test(text.substring(span.start - MARGIN, span.start)) &&
+      ALONE_AFTER.test(text.slice(span.end, span.end + MARGIN));
+    if (standsAlone || hasCardKeys(text, span)) yield span;
     opening.lastIndex = span.end;
   }
+}
+
+/** Where a JSON deck begins, or -1. A list may just quote a little JSON. */
+export function jsonStart(text: string): number {
+  for (const span of jsonSpans(text)) {
+    const isMost = (span.end - span.start) * 3 > text.trim().length;
+    if (span.start === 0 || isMost || hasCardKeys(text, span))
+      return span.start;
+  }
+  return -1;
 }
 
 /** Repair is slow on long text, and no chatbot's reply is longer. */

@@ -77,7 +77,11 @@ export function itemValues(item: unknown): Value[] {
   const entries = Object.entries(item);
   const [only] = entries;
   const isPair =
-    only && entries.length === 1 && !isObject(only[1]) && !roleOf(only[0]);
+    only &&
+    entries.length === 1 &&
+    !('fields' in item) &&
+    !isObject(only[1]) &&
+    !roleOf(only[0]);
   return isPair
     ? itemValues(only)
     : entries.flatMap(([name, value]) => fieldValues(name, value, item));

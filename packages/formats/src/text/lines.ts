@@ -1,10 +1,15 @@
-export function countLineBreaks(text: string): number {
-  let count = 0;
-  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) {
-    count += 1;
+function count(mark: string, text: string): number {
+  let found = 0;
+  for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) {
+    found += 1;
   }
-  return count;
+  return found;
 }
+
+export const countLineBreaks = (text: string): number => count('\n', text);
+
+export const endsInQuotes = (text: string): boolean =>
+  count('"', text) % 2 === 1;
 
 export function lineStart(text: string, at: number): number {
   return at <= 0 ? 0 : text.lastIndexOf('\n', at - 1) + 1;

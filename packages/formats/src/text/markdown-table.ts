@@ -45,6 +45,7 @@ export async function readMarkdownTables(
     if (RULER.test(lines[index + 1] ?? '')) {
       header = headerOf(line);
       isBoxed = line.endsWith('|');
+      table.skip(index + 1, line);
     } else if (header && line.includes('|')) {
       const cells = cellsOf(line);
       if (!cells.some(isFilled)) return;

@@ -6,9 +6,9 @@ import { NamedTable, type Table } from '../table/table';
 import { tableSource } from '../table/table-source';
 import type { Pacer } from '../work';
 import { readJson } from './json';
-import { jsonSpans } from './json-spans';
+import { jsonStart } from './json-spans';
 import { labelledStart } from './labels';
-import { FENCE } from './lines';
+import { endsInQuotes, FENCE } from './lines';
 import { markdownTableStart, readMarkdownTables } from './markdown-table';
 import { readQuestionsAndAnswers } from './question-answer';
 import { readRows, type Origin } from './rows';
@@ -16,9 +16,16 @@ import { chooseSeparator, TABLE_WEIGHT } from './separators';
 
 /** Cards begin within this many characters, if there are any. */
 const OPENING_LENGTH = 20_000;
-/** A reply whose separators weigh less is prose with its commas. */
-const LIST_WEIGHT = 0.53;
+const LIST_SHARE = 0.4;
+/** That of a comma with a space after it. */
+const PROSE_WEIGHT = 0.51;
 const EMPTY_JSON = /^\s*(?:\[\s*\]|\{\s*\})\s*$/;
+
+/** Tells a list of pairs from prose with its commas. */
+function isList(text: string): boolean {
+  const { weight, share } = chooseSeparator(text);
+  return share >= LIST_SHARE && weight / share > PROSE_WEIGHT;
+}
 
 /** Rows within fences, if there are fences, with the prose set aside. */
 async function readFencedRows(text: string, pacer: Pacer): Promise<Table> {
@@ -43,10 +50,13 @@ async function readFencedRows(text: string, pacer: Pacer): Promise<Table> {
 function readTable(text: string, origin: Origin, pacer: Pacer): Promise<Table> {
   const opening = text.slice(0, OPENING_LENGTH);
   const isReply = origin === 'reply';
-  const followsProse = (start: number): boolean =>
-    start >= 0 && chooseSeparator(text.slice(0, start)).weight < TABLE_WEIGHT;
+  const followsProse = (start: number): boolean => {
+    if (start <= 0) return start === 0;
+    const above = text.slice(0, start);
+    return !endsInQuotes(above) && chooseSeparator(above).weight < TABLE_WEIGHT;
+  };
 
-  const json = jsonSpans(opening).next().value?.start ?? -1;
+  const json = jsonStart(opening);
   const markdown = markdownTableStart(opening);
   const labelled = labelledStart(opening);
   const start = Math.min(...[json, markdown, labelled].filter(followsProse));
@@ -59,8 +69,9 @@ function readTable(text: string, origin: Origin, pacer: Pacer): Promise<Table> {
   if (followsProse(opening.search(/^```\w*$/m))) {
     return readFencedRows(text, pacer);
   }
-  if (isReply && chooseSeparator(text).weight < LIST_WEIGHT) {
-    throw new Refused('empty');
+  if (isReply && !isList(opening)) throw new Refused('empty');
+  if (origin === 'json-file' && (/^\s*[[{]/.test(text) || !isList(opening))) {
+    throw new Refused('damaged');
   }
   return readRows(text, origin, pacer);
 }

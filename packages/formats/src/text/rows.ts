@@ -8,7 +8,8 @@ import { mendOverflow } from './overflow';
 import { chooseSeparator, splitPair } from './separators';
 
 /** Where a text came from, which says how far it can be trusted to be tidy. */
-export type Origin = 'table-file' | 'file' | 'word-list' | 'reply';
+export type Origin =
+  'table-file' | 'json-file' | 'file' | 'word-list' | 'reply';
 
 /** Excel's way to name the separator, on a line of its own. */
 const STATED_SEPARATOR = /^"?sep=([\t,;|:~])"?[\t,;]*(?=\n)/i;

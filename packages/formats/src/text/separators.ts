@@ -87,7 +87,13 @@ export function chooseSeparator(
   namedAsTable = false
 ): SeparatorChoice {
   const lines = sampleLines(text);
-  const weights = lines.map(weightsIn);
+  const all = lines.map(weightsIn);
+  // A title has no say.
+  const weights = all.slice(all.length > 1 && !all[0]?.some(Boolean) ? 1 : 0);
+  const top = text
+    .slice(0, SAMPLE_LENGTH)
+    .trim()
+    .split(/\n+/, MAX_LINES_ABOVE_HEADER + 1);
   let best: SeparatorChoice = { pattern: /\t/, weight: 0, share: 0 };
 
   for (const separator of SEPARATORS) {
@@ -101,11 +107,11 @@ export function chooseSeparator(
       .filter(Boolean);
     if (found.length === 0) continue;
 
-    const splitsHeader = lines
-      .slice(0, MAX_LINES_ABOVE_HEADER + 1)
-      .some((line) => delimiter && isHeader(line.split(delimiter)));
-    const share = found.length / lines.length;
-    const mean = found.reduce((sum, each) => sum + each) / lines.length;
+    const splitsHeader = top.some(
+      (line) => delimiter && isHeader(line.split(delimiter))
+    );
+    const share = found.length / weights.length;
+    const mean = found.reduce((sum, each) => sum + each) / weights.length;
     const weight =
       mean * (splitsHeader ? 2 : namedAsTable && !delimiter ? 0.5 : 1);
     if (weight > best.weight) {
