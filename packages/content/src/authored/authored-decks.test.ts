@@ -5,6 +5,7 @@ import {
   ESSENTIALS_ID,
   foldText,
   GAP,
+  markTyped,
   type Card,
 } from '@earnstile/core';
 import { LANGUAGES } from '@earnstile/i18n';
@@ -96,6 +97,20 @@ describe.each(EDITIONS)('$deckId in $language', ({ deckId, language }) => {
     expect(
       failing(({ pairs = [] }) =>
         distinct(pairs.flatMap(({ left, right }) => [left, right]))
+      )
+    ).toEqual([]);
+  });
+
+  it('accepts each listed spelling of a typed answer, bare or in full', () => {
+    const spellings = (answer: string) =>
+      [answer.replace(/\(.*?\)/g, ''), answer.replace(/[()]/g, '')].flatMap(
+        (forms) => forms.split(';')
+      );
+    expect(
+      failing(
+        ({ mode, answer }) =>
+          (mode !== 'typed' && mode !== 'gap') ||
+          spellings(answer).every((typed) => markTyped(answer, typed).right)
       )
     ).toEqual([]);
   });
