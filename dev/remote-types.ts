@@ -1,4 +1,4 @@
-import type { BillingPlan, Snapshot } from '@earnstile/core';
+import type { BillingPlan, Card, Snapshot } from '@earnstile/core';
 import type { StoreAnswer } from './stand-ins/billing';
 import type { BlockerSwitches } from './stand-ins/blocker';
 import type { Notices } from './stand-ins/notifier';
@@ -17,6 +17,7 @@ export interface Remote {
   lapsePro(): void;
   notices(): Notices;
   snapshot(): Promise<Snapshot>;
+  builtInCards(deckId: string, language: string): Promise<readonly Card[]>;
   storedText(): Promise<string>;
   writeStored(key: string, text: string): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { loadBundledCards } from '@earnstile/content';
 import { newId } from '@earnstile/mobile/src/shell/earnstile';
 import { Store } from '@earnstile/mobile/src/store';
 import { reboot, wakeEarnstile } from './phone/power';
@@ -17,6 +18,7 @@ export const remote: Remote = {
     billing.grant(plan);
     wakeEarnstile();
   },
+  builtInCards: loadBundledCards,
   lapsePro() {
     billing.lapse();
     wakeEarnstile();

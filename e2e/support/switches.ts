@@ -18,6 +18,7 @@ export class Switches {
   readonly setStoreAnswer = this.remote('setStoreAnswer');
   readonly lapsePro = this.remote('lapsePro');
   readonly notices = this.remote('notices');
+  readonly builtInCards = this.remote('builtInCards');
   /** What the app has saved, read back from storage. */
   readonly snapshot = this.remote('snapshot');
   /** Every key and value that the app or the pretend phone has stored. */
