@@ -1,7 +1,9 @@
+import { useFocusNotice } from '../features/focus/use-focus-notice';
 import { useFreshEntitlement } from '../features/pro/use-fresh-entitlement';
 
 /** Keeps the world outside the app in step with it, whichever screen shows. */
 export function Effects(): null {
   useFreshEntitlement();
+  useFocusNotice();
   return null;
 }

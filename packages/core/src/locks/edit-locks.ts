@@ -61,7 +61,7 @@ function loadOf(locks: readonly Lock[]): Record<Limited, number> {
   };
 }
 
-/** Adds a lock, or replaces the one with its id. Sites come from `readSite`. */
+/** Adds a lock, or replaces the one with its id. Sites come from `readSites`. */
 export function saveLock(
   state: LockState,
   lock: Lock,

@@ -24,6 +24,10 @@ export function presetSchedule(preset: Preset): Schedule {
   return { preset, ranges: PRESET_RANGES[preset] };
 }
 
+export function presetOf({ preset }: Schedule): Preset | undefined {
+  return PRESETS.find((each) => each === preset);
+}
+
 /** Minutes on the wall clock, with `from` and without `to`. */
 export interface Span {
   from: number;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createSiteMatcher, readSite, siteLabel } from './sites';
+import { createSiteMatcher, readSite, readSites, siteLabel } from './sites';
 
 describe('readSite', () => {
   it.each([
@@ -58,6 +58,22 @@ describe('readSite', () => {
         ]);
       })
     );
+  });
+});
+
+describe('readSites', () => {
+  it.each([
+    [' ', []],
+    ['x.com, y.org;z.de\nw.net,', ['x.com', 'y.org', 'z.de', 'w.net']],
+    ['https://x.com/,https://y.org', ['x.com', 'y.org']],
+    ['https://x.com/map/@48.1,11.5 y.org', ['x.com', 'y.org']],
+    ['x.com/a,https://y.org/b', ['x.com', 'y.org']],
+    ['“x.com”, <https://y.org>', ['x.com', 'y.org']],
+    ['you tube.com', null],
+    ['x,com', null],
+    [',', null],
+  ])('reads %j as %j', (text, sites) => {
+    expect(readSites(text)).toEqual(sites);
   });
 });
 

@@ -8,6 +8,10 @@ const MAX_HOST_LENGTH = 253;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const ANY_SUBDOMAIN = /^(\w+:\/\/)?\*?\./;
 const WWW = /^www\.(?=.+\.)/;
+const BETWEEN_ADDRESSES = /\s+|[,;](?=https?:|www\.)/i;
+const LIST_MARK = /[,;，、،]/;
+const HAS_PATH = /[^:/][/?#][^,;]/;
+const WRAPPING = /^["'“‘«(<]|["'”’»)>]$/g;
 const DOTTED_NAME = /^[\w-]+(\.[\w-]+)+$/;
 
 /** Lower-case ASCII, so that `München.de` and `xn--mnchen-3ya.de` are equal. */
@@ -35,6 +39,20 @@ function hostOf(address: string, validateHostname: boolean): string | null {
 export function readSite(text: string): string | null {
   const host = hostOf(text, true);
   return host && DOTTED_NAME.test(host) ? host.replace(WWW, '') : null;
+}
+
+/** The sites of a typed or pasted list, or null if any entry is not one. */
+export function readSites(text: string): string[] | null {
+  if (text.trim() === '') return [];
+  const sites = text
+    .split(BETWEEN_ADDRESSES)
+    // After a host, a comma belongs to the address.
+    .flatMap((word) => (HAS_PATH.test(word) ? word : word.split(LIST_MARK)))
+    .filter((entry) => entry !== '')
+    .map((entry) => readSite(entry.replace(WRAPPING, '')));
+  return sites.length > 0 && sites.every((site) => site !== null)
+    ? sites
+    : null;
 }
 
 /** A site in its own script. */

@@ -1,4 +1,4 @@
-import { PRESETS, type Lock } from '@earnstile/core';
+import { presetOf, type Lock } from '@earnstile/core';
 import { IconTile } from '@earnstile/ui';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -17,7 +17,7 @@ const PRESET_ICONS = {
 
 /** The sign of a lock's preset, or else the icon of its first target. */
 export function LockIcon({ lock }: { lock: Lock }): ReactNode {
-  const preset = PRESETS.find((each) => each === lock.schedule.preset);
+  const preset = presetOf(lock.schedule);
   const [target] = lock.targets;
   if (target && !preset) return <TargetIcon target={target} />;
   return (

@@ -1,0 +1,1 @@
+export { LocksScreen as default } from '../../src/features/locks/locks-screen';
