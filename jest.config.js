@@ -52,7 +52,7 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup-phone.ts'],
   transform: {
     '\\.[jt]sx?$': babel({ name: 'metro', bundler: 'metro', platform }),
-    '\\.mjs$': babel({ name: 'metro', bundler: 'metro', platform }),
+    '\\.[cm]js$': babel({ name: 'metro', bundler: 'metro', platform }),
   },
 });
 
@@ -66,7 +66,7 @@ module.exports = {
       testEnvironment: '<rootDir>/test/zoned-environment.js',
       setupFiles: ['<rootDir>/test/setup-rules.ts'],
       transform: {
-        '\\.m?[jt]sx?$': [
+        '\\.[cm]?[jt]sx?$': [
           'babel-jest',
           {
             presets: ['@babel/preset-typescript'],

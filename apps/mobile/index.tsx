@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import { createRelayClient } from '@earnstile/relay-client';
 import { registerRootComponent } from 'expo';
 import { ctx } from 'expo-router/_ctx';
 import type { ReactNode } from 'react';
@@ -6,8 +7,13 @@ import { deviceServices } from './src/device/services';
 import type { Services } from './src/services';
 import { Earnstile } from './src/shell/earnstile';
 
+const relayUrl = process.env.EXPO_PUBLIC_RELAY_URL;
+
 /** A Blocker, Billing and Notifier adapter are each handed in here. */
-const services: Services = { ...deviceServices };
+const services: Services = {
+  ...deviceServices,
+  relay: relayUrl ? createRelayClient(relayUrl) : undefined,
+};
 
 function ReleaseEntry(): ReactNode {
   return <Earnstile services={services} routes={ctx} />;

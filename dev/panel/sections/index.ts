@@ -4,6 +4,7 @@ import { BlockerControls } from './blocker-controls';
 import { ClockControls } from './clock-controls';
 import { DeviceControls } from './device-controls';
 import { NoticeControls } from './notice-controls';
+import { RelayControls } from './relay-controls';
 
 /** The panel, from top to bottom. */
 export const SECTIONS: { title: string; Controls: ComponentType }[] = [
@@ -11,5 +12,6 @@ export const SECTIONS: { title: string; Controls: ComponentType }[] = [
   { title: 'Device', Controls: DeviceControls },
   { title: 'Blocking', Controls: BlockerControls },
   { title: 'App store', Controls: BillingControls },
+  { title: 'AI', Controls: RelayControls },
   { title: 'Notices', Controls: NoticeControls },
 ];

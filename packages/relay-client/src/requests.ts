@@ -20,6 +20,11 @@ const order = {
     .string()
     .regex(/^[a-z][a-z\d -]{1,34}$/i, 'Expected a tag such as pt-BR'),
   count: z.int().min(1).max(REQUEST_LIMITS.count),
+  /** Prompts from earlier parts of the same deck, not to be asked again. */
+  knownPrompts: z
+    .array(words(REQUEST_LIMITS.knownPromptLength))
+    .max(REQUEST_LIMITS.knownPrompts)
+    .optional(),
 };
 
 /** The picture itself, never an address for the relay or the model to fetch. */
@@ -38,11 +43,6 @@ export const deckRequestSchema = z
     ...order,
     topic: words(REQUEST_LIMITS.topic).optional(),
     notes: words(REQUEST_LIMITS.text).optional(),
-    /** Prompts from earlier parts of the same deck, not to be asked again. */
-    knownPrompts: z
-      .array(words(REQUEST_LIMITS.knownPromptLength))
-      .max(REQUEST_LIMITS.knownPrompts)
-      .optional(),
   })
   .refine(
     ({ topic, notes }) => exactlyOne(topic, notes),

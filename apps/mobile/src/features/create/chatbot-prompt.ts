@@ -1,4 +1,5 @@
 import { GAP, type CardContent } from '@earnstile/core';
+import { LANGUAGE_NAMES } from '@earnstile/i18n';
 import type { TFunction } from 'i18next';
 import type { ChatbotRequest } from './tab-props';
 
@@ -24,7 +25,11 @@ const SHAPE = `[\n${EXAMPLES.map((card) => JSON.stringify({ ...card, explanation
 
 export function chatbotPrompt(
   t: TFunction,
-  { material, count = USUAL_COUNT }: ChatbotRequest
+  { material, count = USUAL_COUNT, language }: ChatbotRequest
 ): string {
-  return `${t('create.chatbot.prompt', { number: count, shape: SHAPE })}\n${material.trim()}`;
+  const writeIn = language
+    ? [t('ai.writeIn', { name: LANGUAGE_NAMES[language] })]
+    : [];
+  const task = t('create.chatbot.prompt', { number: count, shape: SHAPE });
+  return [...writeIn, task, material.trim()].join('\n');
 }

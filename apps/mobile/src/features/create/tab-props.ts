@@ -1,8 +1,11 @@
+import type { Language } from '@earnstile/i18n';
+
 /** What the chatbot's prompt asks for. */
 export interface ChatbotRequest {
   /** A topic or notes. */
   material: string;
   count?: number;
+  language?: Language;
 }
 
 /** What Create deck hands each of its tabs. */

@@ -1,0 +1,1 @@
+export { openPdf } from '@earnstile/formats/pdf';
