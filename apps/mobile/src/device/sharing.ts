@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../services';
+import { removeCachedCopies } from './cached-copies';
 
 export const sharing: Sharing = {
   // expo-sharing takes only files, so text goes through React Native's sheet.
@@ -15,5 +16,6 @@ export const sharing: Sharing = {
     await shareAsync(file.uri, { mimeType });
     return 'shared';
   },
+  removeCopies: removeCachedCopies,
   linkBase: () => 'earnstile://',
 };

@@ -1,9 +1,11 @@
 import { useFocusNotice } from '../features/focus/use-focus-notice';
 import { useFreshEntitlement } from '../features/pro/use-fresh-entitlement';
+import { useReportNotice } from '../features/report/use-report-notice';
 
 /** Keeps the world outside the app in step with it, whichever screen shows. */
 export function Effects(): null {
   useFreshEntitlement();
   useFocusNotice();
+  useReportNotice();
   return null;
 }

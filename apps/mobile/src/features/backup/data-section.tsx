@@ -1,0 +1,24 @@
+import { Group, Row, Section } from '@earnstile/ui';
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EraseRow } from './erase-row';
+import { ExportRow } from './export-row';
+
+export function DataSection(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('backup.title')}>
+      <Group>
+        <ExportRow />
+        <Row
+          icon={ArchiveRestore}
+          title={t('backup.restore.title')}
+          onPress={() => router.push('/settings/restore')}
+        />
+        <EraseRow />
+      </Group>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { Box, Text } from '@earnstile/ui';
+import type { ReactNode } from 'react';
+
+interface PreviewRowProps {
+  label: string;
+  present: string;
+  saved: string;
+  header?: boolean;
+}
+
+export function PreviewRow({
+  label,
+  present,
+  saved,
+  header,
+}: PreviewRowProps): ReactNode {
+  const heading =
+    header &&
+    ({
+      role: 'columnheader',
+      variant: 'overline',
+      color: 'muted',
+    } as const);
+  return (
+    <Box role="row" tw="flex-row items-center gap-2 py-3">
+      <Text role="rowheader" tw="flex-1" {...heading}>
+        {label}
+      </Text>
+      <Text role="cell" color="muted" tw="w-1/4 text-end" {...heading}>
+        {present}
+      </Text>
+      <Text role="cell" variant="strong" tw="w-1/4 text-end" {...heading}>
+        {saved}
+      </Text>
+    </Box>
+  );
+}

@@ -1,0 +1,38 @@
+import { Banner, Group, Row, Section } from '@earnstile/ui';
+import Heart from 'lucide-react-native/icons/heart';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PushedScreen } from '../../../shell/pushed-screen';
+import { CREDITS, type Credit } from './credits';
+import { LicenceSheet } from './licence-sheet';
+
+const KINDS = Object.keys(CREDITS) as (keyof typeof CREDITS)[];
+
+export function CreditsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<Required<Credit> | null>(null);
+  return (
+    <PushedScreen title={t('settings.credits.title')} parent="/settings">
+      <Banner
+        tone="accent"
+        icon={Heart}
+        message={t('settings.credits.about')}
+      />
+      {KINDS.map((kind) => (
+        <Section key={kind} title={t(`settings.credits.${kind}`)}>
+          <Group>
+            {CREDITS[kind].map(({ name, notice, licence }) => (
+              <Row
+                key={name}
+                title={name}
+                detail={notice}
+                onPress={licence && (() => setOpen({ name, notice, licence }))}
+              />
+            ))}
+          </Group>
+        </Section>
+      ))}
+      {open && <LicenceSheet {...open} onClose={() => setOpen(null)} />}
+    </PushedScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { minutesGained, type DayFigures } from '@earnstile/core';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../shell/locale';
+
+const AMOUNTS = {
+  earned: minutesGained,
+  answers: ({ earned }) => earned,
+  bonus: ({ bonus }) => bonus,
+  spent: ({ spent }) => spent,
+  rounds: ({ rounds }) => rounds,
+  clean: ({ cleanRounds }) => cleanRounds,
+  focus: ({ focusMinutes }) => focusMinutes,
+  walkAways: ({ walkAways }) => walkAways,
+} satisfies Record<string, (figures: DayFigures) => number>;
+
+export type MeasureName = keyof typeof AMOUNTS;
+
+export interface Measure {
+  label: string;
+  amount: number;
+  /** The amount as it is shown. */
+  value: string;
+}
+
+/** Names and writes one of a day's or a period's figures. */
+export function useMeasure(): (
+  name: MeasureName,
+  figures: DayFigures
+) => Measure {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (name, figures) => {
+    const amount = AMOUNTS[name](figures);
+    const measure = { label: t(`stats.${name}`), amount };
+    switch (name) {
+      case 'focus':
+        return { ...measure, value: t('common.minutes', { minutes: amount }) };
+      case 'clean':
+        return {
+          ...measure,
+          value: t('common.outOf', { part: amount, total: figures.rounds }),
+        };
+      default:
+        return { ...measure, value: formats.number(amount) };
+    }
+  };
+}
