@@ -15,6 +15,17 @@ export function standingOf(
   return isMastered(review) ? 'mastered' : 'learning';
 }
 
+/** A mastered card that is due has both standings. */
+export function hasStanding(
+  standing: Standing,
+  review: Review | undefined,
+  today: LocalDate
+): boolean {
+  return standing === 'mastered'
+    ? isMastered(review)
+    : standingOf(review, today) === standing;
+}
+
 const ACCENTS = /[\u0300-\u036F]/g;
 
 function loosely(text: string): string {

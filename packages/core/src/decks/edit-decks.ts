@@ -1,5 +1,5 @@
 import type { Card, CardContent, CardRef } from '../model/card';
-import type { Change, CollectionName, Collections } from '../model/collections';
+import { ofDeck, type Change } from '../model/collections';
 import { ESSENTIALS_ID, type Deck } from '../model/deck';
 import type { Lock } from '../model/lock';
 import type { Profile } from '../model/profile';
@@ -16,16 +16,6 @@ export type SaveCardsRefusal = DeckLimit | 'bad-title' | 'flagged' | 'gone';
 export type NewDeck = Pick<Deck, 'id' | 'title' | 'source' | 'language'>;
 
 const isFlagged = (card: CardContent): boolean => cardProblems(card).length > 0;
-
-/** A computed key would lose its type. */
-function listOf<Name extends CollectionName>(
-  name: Name,
-  items: Collections[Name]
-): Partial<Collections> {
-  const lists: Partial<Collections> = {};
-  lists[name] = items;
-  return lists;
-}
 
 function changing<Item>(
   items: readonly Item[],
@@ -89,7 +79,7 @@ export function saveCards(
         ? changing(state.decks, deck, filled)
         : [...state.decks, filled],
     },
-    append: listOf(`cards/${deck.id}`, cards),
+    append: ofDeck('cards', deck.id, cards),
   };
 }
 
@@ -103,7 +93,7 @@ export function editCard(
   if (!card) return 'gone';
   if (isFlagged(content)) return 'flagged';
   const edited = { ...content, id: cardId, deckId };
-  return { replace: listOf(`cards/${deckId}`, changing(cards, card, edited)) };
+  return { replace: ofDeck('cards', deckId, changing(cards, card, edited)) };
 }
 
 export function deleteCard(
@@ -120,9 +110,10 @@ export function deleteCard(
     profile: abandoning(state.profile, (card) => card.cardId === cardId),
     replace: {
       decks: changing(state.decks, deck, { ...deck, cardCount: cards.length }),
-      ...listOf(`cards/${deckId}`, cards),
-      ...listOf(
-        `reviews/${deckId}`,
+      ...ofDeck('cards', deckId, cards),
+      ...ofDeck(
+        'reviews',
+        deckId,
         [...reviews.values()].filter((each) => each !== review)
       ),
     },
@@ -163,8 +154,8 @@ export function deleteDeck(
       decks,
       locks: state.locks.map((lock) => withoutDeck(lock, deckId)),
       tallies: state.tallies.filter((tally) => tally.deckId !== deckId),
-      ...listOf(`cards/${deckId}`, []),
-      ...listOf(`reviews/${deckId}`, []),
+      ...ofDeck('cards', deckId, []),
+      ...ofDeck('reviews', deckId, []),
     },
   };
 }

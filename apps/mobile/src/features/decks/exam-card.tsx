@@ -1,10 +1,10 @@
 import { daysBetween, nearestExam } from '@earnstile/core';
-import { Box, card, Press, Text } from '@earnstile/ui';
+import { Box, card, Press, ProgressBar, Text } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '../../store';
 import { useDeckProgress, useLibrary } from '../library/use-library';
-import { MasteryBar } from './mastery-bar';
+import { masteryOf } from './mastery';
 import { openDeck } from './open-deck';
 import { PaceBadge } from './pace-badge';
 
@@ -20,8 +20,8 @@ export function ExamCard(): ReactNode {
   const progressOf = useDeckProgress();
   if (!exam || !deck) return null;
 
-  const { title, cardCount } = deck;
-  const { mastered } = progressOf(deck.id);
+  const { title } = deck;
+  const { part, total, share } = masteryOf(deck, progressOf(deck.id));
   const count = daysBetween(today, exam.date);
   return (
     <Press tw={card()} onPress={() => openDeck(deck.id)}>
@@ -31,9 +31,12 @@ export function ExamCard(): ReactNode {
           {count === 0 && t('decks.exam.today', { title })}
           {count < 0 && title}
         </Text>
-        <PaceBadge date={exam.date} unmastered={cardCount - mastered} />
+        <PaceBadge date={exam.date} unmastered={total - part} />
       </Box>
-      <MasteryBar mastered={mastered} total={cardCount} />
+      <ProgressBar share={share} />
+      <Text variant="detail" color="muted">
+        {t('decks.mastered', { part, total })}
+      </Text>
     </Press>
   );
 }

@@ -20,7 +20,7 @@ export function SubdeckOptions({ source, drafting }: OptionProps): ReactNode {
       action={
         taken.length > 0
           ? { label: t('create.check.clear'), onPress: () => take([]) }
-          : { label: t('decks.all'), onPress: () => take(null) }
+          : { label: t('decks.standing.all'), onPress: () => take(null) }
       }
     >
       <Group>

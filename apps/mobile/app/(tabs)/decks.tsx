@@ -1,0 +1,1 @@
+export { DecksScreen as default } from '../../src/features/decks/decks-screen';

@@ -1,0 +1,1 @@
+export { CardEditorScreen as default } from '../../../../src/features/decks/card-editor-screen';
