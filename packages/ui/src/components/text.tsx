@@ -27,7 +27,7 @@ export function Text({
       maxFontSizeMultiplier={maxScaleOf(variant)}
       style={[
         typeStyle(variant, locale.script),
-        tw(`max-w-full text-start text-${color} ${classes}`),
+        tw(`max-w-full text-start color-${color} ${classes}`),
         style,
       ]}
       {...props}

@@ -42,6 +42,17 @@ const additions = plugin(({ addUtilities }) => {
   });
 });
 
+/** Adds `color-<token>`, because twrnc parses `text-right` as an alignment. */
+function createTextColorPlugin(scheme: Scheme): ReturnType<typeof plugin> {
+  const utilities = Object.entries(palettes[scheme]).map(([token, color]) => [
+    `color-${token}`,
+    { color },
+  ]);
+  return plugin(({ addUtilities }) => {
+    addUtilities(Object.fromEntries(utilities));
+  });
+}
+
 function createTw(scheme: Scheme): Tw {
   const tailwind = create({
     theme: {
@@ -50,7 +61,7 @@ function createTw(scheme: Scheme): Tw {
         Object.entries(radii).map(([name, size]) => [name, `${size}px`])
       ),
     },
-    plugins: [additions],
+    plugins: [additions, createTextColorPlugin(scheme)],
   });
   const styles = new Map<string, ReturnType<Tw>>();
   return (classes) => {
