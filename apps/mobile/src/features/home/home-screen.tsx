@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../shell/locale';
 import { TabScreen } from '../../shell/tab-screen';
 import { useApp } from '../../store';
+import { ExamCard } from '../decks/exam-card';
+import { PermissionBanner } from '../permission/permission-banner';
 import { WalletTicket } from '../wallet/wallet-ticket';
 import { ActiveLocks } from './active-locks';
 import { Shortcuts } from './shortcuts';
@@ -44,7 +46,9 @@ export function HomeScreen(): ReactNode {
         <WalletTicket />
       </Press>
       <Shortcuts />
+      <PermissionBanner />
       <UpNext />
+      <ExamCard />
       <ActiveLocks />
     </TabScreen>
   );
