@@ -16,4 +16,4 @@ export * from './lock-status';
 export * from './pass-gate';
 export { targetsOf, valuesOf, type Reach } from './reach';
 export * from './schedule';
-export { createSiteMatcher, readSites, siteLabel } from './sites';
+export { createSiteMatcher, readSite, readSites, siteLabel } from './sites';
