@@ -94,6 +94,11 @@ module.exports = [
     ignores: [...TESTS, ...SCRIPTS],
     rules: { ...hermesGaps, 'no-console': 'error' },
   },
+  {
+    // These run in Node, where Metro does not inline `process.env`.
+    files: ['{bench,e2e}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   forbid(['dev/**/*.{ts,tsx}'], []),
   forbid(['apps/**/*.{ts,tsx}'], [DEV]),
   forbid(['packages/**/*.{ts,tsx}'], [DEV, APPS]),

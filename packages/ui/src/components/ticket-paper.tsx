@@ -9,7 +9,6 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
-import { brand } from '../tokens';
 
 const NOTCH_RADIUS = 12;
 

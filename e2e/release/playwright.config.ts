@@ -1,0 +1,3 @@
+import { createConfig } from '../support/config';
+
+export default createConfig('apps/mobile/dist');
