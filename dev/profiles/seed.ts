@@ -1,5 +1,6 @@
 import {
   newLock,
+  targetsOf,
   type BillingPlan,
   type CardContent,
   type Collections,
@@ -8,7 +9,6 @@ import {
   type Profile,
   type Settings,
   type Snapshot,
-  type Target,
 } from '@earnstile/core';
 import { APP_IDS, type AppName } from '../stand-ins/app-ids';
 import type { BlockerSwitches } from '../stand-ins/blocker';
@@ -25,6 +25,17 @@ export interface DeckSeed extends Partial<Omit<Deck, 'cardCount'>> {
   cards: (Omit<CardContent, 'mode'> & Partial<CardContent>)[] | number;
 }
 
+export interface GeneratedProfileOptions {
+  /** Seed of the random number generator. */
+  seed?: number;
+  /** Total number of own cards; the sample decks are always included. */
+  cardCount?: number;
+  lockCount?: number;
+  dayCount?: number;
+  /** The mean; each day has between half and one and a half times as many. */
+  roundsPerDay?: number;
+}
+
 /** A phone on which the learner has been through the welcome screens. */
 export interface Seed {
   /** The local date and time, such as `2027-01-13T12:00`. */
@@ -33,6 +44,8 @@ export interface Seed {
   randomSeed?: string;
   /** Just installed instead: nothing is stored or allowed. */
   fresh?: boolean;
+  /** A simulated usage history with Pro. Overrides `locks`, `decks` and `wallet`. */
+  generatedProfile?: true | GeneratedProfileOptions;
   /** One lock on Clips unless given. */
   locks?: LockSeed[];
   decks?: DeckSeed[];
@@ -47,17 +60,14 @@ export interface Seed {
 }
 
 export function seedLocks(seeds: LockSeed[], createdAt: number): Lock[] {
-  return seeds.map(({ apps = [], sites = [], ...given }, index) => ({
+  return seeds.map(({ apps = [], sites = [], ...overrides }, index) => ({
     ...newLock({
       id: `lock-${index + 1}`,
       name: apps[0] ?? sites[0] ?? 'Lock',
       createdAt: createdAt - seeds.length + index,
-      targets: [
-        ...apps.map((name): Target => ({ type: 'app', value: APP_IDS[name] })),
-        ...sites.map((value): Target => ({ type: 'site', value })),
-      ],
+      targets: targetsOf({ apps: apps.map((name) => APP_IDS[name]), sites }),
     }),
-    ...given,
+    ...overrides,
   }));
 }
 
@@ -74,13 +84,13 @@ export function seedDecks(
   createdAt: number
 ): Partial<Collections> {
   const collections: Partial<Collections> = {};
-  collections.decks = seeds.map(({ cards, ...given }, index) => {
-    const id = given.id ?? `deck-${index + 1}`;
+  collections.decks = seeds.map(({ cards, ...overrides }, index) => {
+    const id = overrides.id ?? `deck-${index + 1}`;
     const contents = typeof cards === 'number' ? sums(cards) : cards;
-    collections[`cards/${id}`] = contents.map((content, place) => ({
+    collections[`cards/${id}`] = contents.map((content, cardIndex) => ({
       mode: 'typed',
       ...content,
-      id: `${id}-card-${place + 1}`,
+      id: `${id}-card-${cardIndex + 1}`,
       deckId: id,
     }));
     return {
@@ -90,7 +100,7 @@ export function seedDecks(
       language: 'en',
       createdAt: createdAt - seeds.length + index,
       cardCount: contents.length,
-      ...given,
+      ...overrides,
     };
   });
   return collections;

@@ -10,7 +10,10 @@ export function DeviceControls(): ReactNode {
     <>
       <Actions
         label="Erase everything and start with"
-        actions={{ 'A fresh install': () => startOver({ fresh: true }) }}
+        actions={{
+          'A fresh install': () => startOver({ fresh: true }),
+          'A lived-in profile': () => startOver({ generatedProfile: true }),
+        }}
       />
       <Actions
         label="Interrupt"
