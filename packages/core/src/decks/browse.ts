@@ -28,35 +28,39 @@ export function hasStanding(
 
 const ACCENTS = /[\u0300-\u036F]/g;
 
-function loosely(text: string): string {
+/** Folds case, accents, apostrophes and the Greek final sigma. */
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(ACCENTS, '')
     .replaceAll('’', "'")
-    .toLowerCase();
+    .toLowerCase()
+    .replaceAll('ς', 'σ');
 }
 
-/** Remembered, so that each letter typed costs one quick pass over the deck. */
-const searchTexts = new WeakMap<CardContent, string>();
+/** Avoids normalising every card again on each keystroke. */
+const searchTextCache = new WeakMap<CardContent, string>();
 
-function searchTextOf(card: CardContent): string {
-  let text = searchTexts.get(card);
+function getSearchText(card: CardContent): string {
+  let text = searchTextCache.get(card);
   if (text === undefined) {
     const pairs = card.pairs?.flatMap(({ left, right }) => [left, right]) ?? [];
-    text = loosely([card.prompt, card.answer, card.hint, ...pairs].join('\n'));
-    searchTexts.set(card, text);
+    text = normalizeSearchText(
+      [card.prompt, card.answer, card.hint, ...pairs].join('\n')
+    );
+    searchTextCache.set(card, text);
   }
   return text;
 }
 
-/** The cards that hold every word of the query, whatever its case or accents. */
+/** Returns the `cards` that contain every word of `query`, after normalising. */
 export function searchCards<Found extends CardContent>(
   cards: readonly Found[],
   query: string
 ): readonly Found[] {
-  const words = loosely(query).match(/\S+/g);
+  const words = normalizeSearchText(query).match(/\S+/g);
   if (!words) return cards;
   return cards.filter((card) =>
-    words.every((word) => searchTextOf(card).includes(word))
+    words.every((word) => getSearchText(card).includes(word))
   );
 }
