@@ -1,5 +1,11 @@
 import { travelTo } from '../../../../test/time-zone';
-import { bestStubs, nextReportAt, weeklyReport, type Stub } from '..';
+import {
+  bestStubs,
+  getBaselineTotals,
+  getReportNoticeTime,
+  weeklyReport,
+  type Stub,
+} from '..';
 import { local } from '../locks/test/phone';
 import { day } from './test/days';
 
@@ -57,9 +63,33 @@ test.each([
   ['2027-01-11T08:59', '2027-01-11T09:00'],
   ['2027-01-11T09:00', '2027-01-18T09:00'],
   ['2027-03-26T12:00', '2027-03-29T09:00'],
-])('at %s the next notice is at %s', (now, notice) => {
+])('at %s the next notice is at %s', (now, expected) => {
   travelTo('Europe/Berlin');
-  expect(nextReportAt({ at: local(now), date: now.slice(0, 10) })).toBe(
-    local(notice)
+  const clock = { at: local(now), date: now.slice(0, 10) };
+  expect(getReportNoticeTime(clock, clock.date)).toBe(local(expected));
+});
+
+test.each([null, '2027-01-03'])(
+  'a week without a round has no notice (lastRoundDate: %s)',
+  (lastRoundDate) => {
+    const clock = { at: local('2027-01-07T12:00'), date: '2027-01-07' };
+    expect(getReportNoticeTime(clock, lastRoundDate)).toBeNull();
+  }
+);
+
+test("last week's notice is still scheduled early on Monday", () => {
+  const clock = { at: local('2027-01-11T08:00'), date: '2027-01-11' };
+  expect(getReportNoticeTime(clock, '2027-01-04')).toBe(
+    local('2027-01-11T09:00')
   );
+});
+
+test('an unfinished week is compared with the same weekdays', () => {
+  const report = weeklyReport(ROWS, '2027-01-07');
+  expect(getBaselineTotals(report, '2027-01-07').earned).toBe(5);
+});
+
+test('a finished week is compared with the whole previous week', () => {
+  const report = weeklyReport(ROWS, '2027-01-07');
+  expect(getBaselineTotals(report, '2027-01-12').earned).toBe(15);
 });

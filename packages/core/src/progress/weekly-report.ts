@@ -4,6 +4,7 @@ import type { ClockState } from '../model/clock';
 import type { DayTotals, Stub } from '../model/history';
 import type { Instant, LocalDate } from '../model/primitives';
 import { noonOf, plusDays, toLocalDate } from '../time/calendar';
+import { addToDay, emptyDay } from '../time/day-totals';
 import { minutesGained, periodEnding, type Period } from './period';
 
 export const WEEK_LENGTH = 7;
@@ -53,15 +54,33 @@ export function bestStubs(stubs: readonly Stub[], period: Period): Stub[] {
     .slice(0, BEST_STUBS);
 }
 
-/** The next Monday morning, when a finished week's report is announced. */
-export function nextReportAt({
-  at,
-  date,
-}: Pick<ClockState, 'at' | 'date'>): Instant {
-  const morningOf = (day: LocalDate): Instant =>
-    setHours(noonOf(day), NOTICE_HOUR).getTime();
-  const monday = mondayOf(date);
-  return morningOf(
-    morningOf(monday) > at ? monday : plusDays(monday, WEEK_LENGTH)
-  );
+/**
+ * The previous week's totals over the weekdays that `week` has reached by
+ * `today`, so that an unfinished week is not compared with a complete one.
+ */
+export function getBaselineTotals(
+  { week, before }: WeeklyReport,
+  today: LocalDate
+): DayTotals {
+  const elapsedDayCount = week.days.filter(({ date }) => date <= today).length;
+  return before.days
+    .slice(0, elapsedDayCount)
+    .reduce(addToDay, emptyDay(before.to));
+}
+
+/**
+ * When to announce the next report: the coming Monday at `NOTICE_HOUR`, or null
+ * if no round has been completed since the reported week began.
+ */
+export function getReportNoticeTime(
+  clock: Pick<ClockState, 'at' | 'date'>,
+  lastRoundDate: LocalDate | null
+): Instant | null {
+  const getNoticeTime = (date: LocalDate): Instant =>
+    setHours(noonOf(date), NOTICE_HOUR).getTime();
+  const monday = mondayOf(clock.date);
+  const weekStart =
+    clock.at < getNoticeTime(monday) ? plusDays(monday, -WEEK_LENGTH) : monday;
+  if (lastRoundDate === null || lastRoundDate < weekStart) return null;
+  return getNoticeTime(plusDays(weekStart, WEEK_LENGTH));
 }

@@ -1,7 +1,8 @@
 import type { Deck, Lock, Profile } from '@earnstile/core';
 import type { Backup } from '@earnstile/formats/backup';
-import { Group, Icon, Text, Ticket } from '@earnstile/ui';
+import { Banner, Group, Icon, Text, Ticket } from '@earnstile/ui';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../shell/locale';
@@ -58,6 +59,11 @@ export function BackupPreview({ backup }: { backup: Backup }): ReactNode {
         </Text>
         <Text color="navy">{formats.time(profile.clock.at)}</Text>
       </Ticket>
+      <Banner
+        tone="accent"
+        icon={TriangleAlert}
+        message={t('backup.restore.warning')}
+      />
       <Group role="table" aria-label={t('backup.title')}>
         <PreviewRow
           header

@@ -11,7 +11,7 @@ export function DataSection(): ReactNode {
   return (
     <Section title={t('backup.title')}>
       <Group>
-        <ExportRow />
+        <ExportRow title={t('backup.export.title')} />
         <Row
           icon={ArchiveRestore}
           title={t('backup.restore.title')}

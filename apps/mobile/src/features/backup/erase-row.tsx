@@ -1,4 +1,4 @@
-import { Confirm, Row } from '@earnstile/ui';
+import { Confirm, Group, Row } from '@earnstile/ui';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +6,19 @@ import { showToast } from '../../shell/toast';
 import { useStore } from '../../store';
 import { useInFocus } from '../settings/use-in-focus';
 import { eraseEverything } from './erase-everything';
+import { ExportRow } from './export-row';
 
 export function EraseRow(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const inFocus = useInFocus();
-  const [stage, setStage] = useState<'idle' | 'asking' | 'busy'>('idle');
+  const [stage, setStage] = useState<'idle' | 'confirming' | 'busy'>('idle');
 
-  const erase = async (): Promise<void> => {
+  const eraseData = async (): Promise<void> => {
     setStage('busy');
     const outcome = await eraseEverything(store);
     setStage('idle');
-    // By now the welcome screen has taken this one's place.
+    // This row is unmounted by now, so the outcome is shown as a toast.
     if (outcome === 'saved') showToast(t('backup.erase.done'));
     if (outcome === 'files-left') showToast(t('backup.erase.filesLeft'));
   };
@@ -31,7 +32,7 @@ export function EraseRow(): ReactNode {
         detail={inFocus ? t('settings.inFocus') : undefined}
         disabled={inFocus}
         trailing={null}
-        onPress={() => setStage('asking')}
+        onPress={() => setStage('confirming')}
       />
       <Confirm
         destructive
@@ -41,8 +42,12 @@ export function EraseRow(): ReactNode {
         message={t('backup.erase.message')}
         confirmLabel={t('backup.erase.title')}
         onClose={() => setStage('idle')}
-        onConfirm={() => void erase()}
-      />
+        onConfirm={() => void eraseData()}
+      >
+        <Group>
+          <ExportRow title={t('backup.erase.exportFirst')} />
+        </Group>
+      </Confirm>
     </>
   );
 }

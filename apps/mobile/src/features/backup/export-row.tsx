@@ -11,14 +11,14 @@ import { exportBackup } from './export-backup';
 
 type Stage = 'idle' | 'busy' | 'picturesTooBig' | 'tooBig' | 'failed';
 
-export function ExportRow(): ReactNode {
+export function ExportRow({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const store = useStore();
   const [stage, setStage] = useState<Stage>('idle');
   const busy = stage === 'busy';
 
-  const run = async (withPictures: boolean): Promise<void> => {
+  const runExport = async (withPictures: boolean): Promise<void> => {
     setStage('busy');
     const result = await exportBackup(store, { withPictures });
     if (result === 'downloaded') showToast(t('backup.export.done'));
@@ -31,7 +31,7 @@ export function ExportRow(): ReactNode {
     <>
       <Row
         icon={Upload}
-        title={t('backup.export.title')}
+        title={title}
         detail={t('backup.export.about')}
         disabled={busy}
         aria-busy={busy}
@@ -40,20 +40,20 @@ export function ExportRow(): ReactNode {
             <ActivityIndicator aria-hidden color={colors.muted} />
           ) : undefined
         }
-        onPress={() => void run(true)}
+        onPress={() => void runExport(true)}
       />
       {(stage === 'failed' || stage === 'tooBig') && (
         <RowError message={t(`backup.export.${stage}`)} />
       )}
       <Confirm
         open={stage === 'picturesTooBig'}
-        title={t('backup.export.title')}
+        title={title}
         message={t('backup.export.picturesTooBig', {
           megabytes: MAX_BACKUP_BYTES / MEGABYTE,
         })}
         confirmLabel={t('backup.export.withoutPictures')}
         onClose={() => setStage('idle')}
-        onConfirm={() => void run(false)}
+        onConfirm={() => void runExport(false)}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { Box, Text } from '@earnstile/ui';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface PreviewRowProps {
   label: string;
@@ -14,6 +15,7 @@ export function PreviewRow({
   saved,
   header,
 }: PreviewRowProps): ReactNode {
+  const { t } = useTranslation();
   const heading =
     header &&
     ({
@@ -22,7 +24,15 @@ export function PreviewRow({
       color: 'muted',
     } as const);
   return (
-    <Box role="row" tw="flex-row items-center gap-2 py-3">
+    // Native screen readers have no tables, so each row names its columns.
+    <Box
+      accessible
+      role="row"
+      aria-label={
+        header ? label : t('backup.restore.row', { label, present, saved })
+      }
+      tw="flex-row items-center gap-2 py-3"
+    >
       <Text role="rowheader" tw="flex-1" {...heading}>
         {label}
       </Text>

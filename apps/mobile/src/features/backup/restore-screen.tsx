@@ -1,9 +1,7 @@
 import type { Backup } from '@earnstile/formats/backup';
-import { Banner, Button, EmptyState } from '@earnstile/ui';
+import { Banner, Button } from '@earnstile/ui';
 import { router } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Timer from 'lucide-react-native/icons/timer';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PushedScreen } from '../../shell/pushed-screen';
@@ -13,6 +11,7 @@ import { useInFocus } from '../settings/use-in-focus';
 import { BackupPreview } from './backup-preview';
 import { chooseBackup, type ChosenBackup } from './choose-backup';
 import { restoreBackup } from './restore-backup';
+import { RestoreSteps } from './restore-steps';
 
 export function RestoreScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,12 +20,12 @@ export function RestoreScreen(): ReactNode {
   const [chosen, setChosen] = useState<ChosenBackup | null>(null);
   const [busy, setBusy] = useState(false);
 
-  const choose = async (): Promise<void> => {
+  const chooseFile = async (): Promise<void> => {
     setBusy(true);
     setChosen(await chooseBackup());
     setBusy(false);
   };
-  const restore = async (backup: Backup): Promise<void> => {
+  const restoreData = async (backup: Backup): Promise<void> => {
     setBusy(true);
     const outcome = await restoreBackup(store, backup);
     setBusy(false);
@@ -43,7 +42,7 @@ export function RestoreScreen(): ReactNode {
         label={t('backup.restore.confirm')}
         busy={busy}
         disabled={inFocus}
-        onPress={() => void restore(chosen.backup)}
+        onPress={() => void restoreData(chosen.backup)}
       />
       <Button
         variant="outline"
@@ -57,7 +56,7 @@ export function RestoreScreen(): ReactNode {
       label={t('backup.restore.choose')}
       busy={busy}
       disabled={inFocus}
-      onPress={() => void choose()}
+      onPress={() => void chooseFile()}
     />
   );
 
@@ -75,22 +74,7 @@ export function RestoreScreen(): ReactNode {
           message={t(`backup.refused.${chosen.reason}`)}
         />
       )}
-      {chosen?.ok ? (
-        <>
-          <BackupPreview backup={chosen.backup} />
-          <Banner
-            tone="accent"
-            icon={TriangleAlert}
-            message={t('backup.restore.warning')}
-          />
-        </>
-      ) : (
-        <EmptyState
-          icon={ArchiveRestore}
-          title={t('backup.restore.headline')}
-          message={t('backup.restore.about')}
-        />
-      )}
+      {chosen?.ok ? <BackupPreview backup={chosen.backup} /> : <RestoreSteps />}
     </PushedScreen>
   );
 }

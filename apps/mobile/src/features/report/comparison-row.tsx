@@ -5,22 +5,25 @@ import { useFormats } from '../../shell/locale';
 import type { Measure } from '../stats/use-measure';
 
 interface ComparisonRowProps {
-  now: Measure;
-  before: Measure;
+  current: Measure;
+  baseline: Measure;
   /** Which way is progress. The other way is shown calmly, never in red. */
   better: 'more' | 'less';
+  /** Follows the difference, such as "min". */
+  unit?: string;
   testID: string;
 }
 
 export function ComparisonRow({
-  now,
-  before,
+  current,
+  baseline,
   better,
+  unit,
   testID,
 }: ComparisonRowProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const change = now.amount - before.amount;
+  const change = current.amount - baseline.amount;
   const improved = better === 'more' ? change > 0 : change < 0;
   return (
     <Box
@@ -29,19 +32,20 @@ export function ComparisonRow({
       tw="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3"
     >
       <Box tw="shrink grow basis-28">
-        <Text variant="strong">{now.label}</Text>
+        <Text variant="strong">{current.label}</Text>
         <Text variant="detail" color="muted">
           {t('stats.reading', {
             label: t('stats.report.before'),
-            value: before.value,
+            value: baseline.value,
           })}
         </Text>
       </Box>
       <Box tw="items-end">
-        <Text variant="lead">{now.value}</Text>
+        <Text variant="lead">{current.value}</Text>
         {change !== 0 && (
           <Text variant="caption" color={improved ? 'right' : 'muted'}>
             {formats.signed(change)}
+            {!!unit && ` ${unit}`}
           </Text>
         )}
       </Box>

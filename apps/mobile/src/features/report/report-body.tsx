@@ -1,4 +1,5 @@
 import {
+  getBaselineTotals,
   minutesGained,
   noonOf,
   type LocalDate,
@@ -34,9 +35,15 @@ export function ReportBody({ report, today }: ReportBodyProps): ReactNode {
   const formats = useFormats();
   const measure = useMeasure();
   const { week, before, bestDay } = report;
+  const isCurrentWeek = today <= week.to;
+  const baselineTotals = getBaselineTotals(report, today);
   return (
     <>
-      <WeekTicket report={report} running={today <= week.to} />
+      <WeekTicket
+        week={week}
+        baselineMinutes={minutesGained(baselineTotals)}
+        isCurrentWeek={isCurrentWeek}
+      />
       <Card>
         <MinutesChart period={week} before={before} today={today} />
       </Card>
@@ -57,14 +64,19 @@ export function ReportBody({ report, today }: ReportBodyProps): ReactNode {
           />
         </Group>
       )}
-      <Section title={t('stats.report.about')}>
+      <Section
+        title={t(
+          isCurrentWeek ? 'stats.report.sameDays' : 'stats.report.about'
+        )}
+      >
         <Group>
           {COMPARED.map((name) => (
             <ComparisonRow
               key={name}
               testID={`report-${name}`}
-              now={measure(name, week.total)}
-              before={measure(name, before.total)}
+              current={measure(name, week.total)}
+              baseline={measure(name, baselineTotals)}
+              unit={name === 'focus' ? t('common.minuteUnit') : undefined}
               better={name === 'spent' ? 'less' : 'more'}
             />
           ))}

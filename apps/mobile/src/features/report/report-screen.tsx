@@ -22,24 +22,27 @@ function Weeks({ rows, today }: RecentDays): ReactNode {
     lastWeek: weeklyReport(rows, plusDays(today, -WEEK_LENGTH)),
     thisWeek: weeklyReport(rows, today),
   };
-  const isQuiet = (week: Week): boolean => isEmptyDay(reports[week].week.total);
+  const isEmptyWeek = (week: Week): boolean =>
+    isEmptyDay(reports[week].week.total);
   // Monday's notice is about the week that has just ended.
-  const justBegun = today === mondayOf(today) || isQuiet('thisWeek');
+  const preferLastWeek = today === mondayOf(today) || isEmptyWeek('thisWeek');
   const [week, setWeek] = useState<Week>(
-    justBegun && !isQuiet('lastWeek') ? 'lastWeek' : 'thisWeek'
+    preferLastWeek && !isEmptyWeek('lastWeek') ? 'lastWeek' : 'thisWeek'
   );
   return (
     <>
-      <Segmented
-        label={t('stats.period')}
-        value={week}
-        options={WEEKS.map((value) => ({
-          value,
-          label: t(`stats.report.${value}`),
-        }))}
-        onChange={setWeek}
-      />
-      {isQuiet(week) ? (
+      {!isEmptyWeek('lastWeek') && (
+        <Segmented
+          label={t('stats.period')}
+          value={week}
+          options={WEEKS.map((value) => ({
+            value,
+            label: t(`stats.report.${value}`),
+          }))}
+          onChange={setWeek}
+        />
+      )}
+      {isEmptyWeek(week) ? (
         <NothingYet />
       ) : (
         <ReportBody report={reports[week]} today={today} />

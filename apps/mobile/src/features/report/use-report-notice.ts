@@ -1,23 +1,23 @@
-import { nextReportAt } from '@earnstile/core';
+import { getReportNoticeTime } from '@earnstile/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp, useServices } from '../../store';
 
 const NOTICE_ID = 'weekly-report';
 
-/** While notices are on, keeps one scheduled for the coming Monday morning. */
+/** While `settings.notices` is on, keeps the next report's notice scheduled. */
 export function useReportNotice(): void {
   const { notifier } = useServices();
   const text = useTranslation().t('stats.report.notice');
-  const at = useApp(({ profile }) =>
-    profile.settings.notices ? nextReportAt(profile.clock) : null
+  const noticeTime = useApp(({ profile: { settings, clock, streak } }) =>
+    settings.notices ? getReportNoticeTime(clock, streak.lastDay) : null
   );
   useEffect(() => {
-    const done =
-      at === null
+    const request =
+      noticeTime === null
         ? notifier?.cancel(NOTICE_ID)
-        : notifier?.schedule(NOTICE_ID, new Date(at), text);
-    // The report is there without its notice, and the next start tries again.
-    done?.catch(() => undefined);
-  }, [notifier, at, text]);
+        : notifier?.schedule(NOTICE_ID, new Date(noticeTime), text);
+    // A rejection is not fatal: the effect retries on the next app start.
+    request?.catch(() => undefined);
+  }, [notifier, noticeTime, text]);
 }

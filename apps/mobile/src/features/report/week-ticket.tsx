@@ -1,32 +1,35 @@
-import { minutesGained, type WeeklyReport } from '@earnstile/core';
+import { minutesGained, type Period } from '@earnstile/core';
 import { Box, Text, Ticket } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../shell/locale';
 import { useDateRange } from '../stats/use-date-range';
 
-/** A week that is still running is not behind: it has some way to go. */
-function verdictOf(
-  lead: number,
-  running: boolean
-): 'more' | 'level' | 'toMatch' | 'fewer' {
-  if (lead >= 0) return lead > 0 ? 'more' : 'level';
-  return running ? 'toMatch' : 'fewer';
+function getVerdict(
+  difference: number,
+  isCurrentWeek: boolean
+): 'level' | 'ahead' | 'behind' | 'more' | 'fewer' {
+  if (difference === 0) return 'level';
+  if (isCurrentWeek) return difference > 0 ? 'ahead' : 'behind';
+  return difference > 0 ? 'more' : 'fewer';
 }
 
 interface WeekTicketProps {
-  report: WeeklyReport;
-  running: boolean;
+  week: Period;
+  /** The minutes earned on the same weekdays of the previous week. */
+  baselineMinutes: number;
+  isCurrentWeek: boolean;
 }
 
 export function WeekTicket({
-  report: { week, before },
-  running,
+  week,
+  baselineMinutes,
+  isCurrentWeek,
 }: WeekTicketProps): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const minutes = minutesGained(week.total);
-  const lead = minutes - minutesGained(before.total);
+  const difference = minutes - baselineMinutes;
   return (
     <Ticket
       accessible
@@ -54,8 +57,8 @@ export function WeekTicket({
         </Text>
       </Box>
       <Text variant="detail" color="navy">
-        {t(`stats.report.${verdictOf(lead, running)}`, {
-          minutes: Math.abs(lead),
+        {t(`stats.report.${getVerdict(difference, isCurrentWeek)}`, {
+          minutes: Math.abs(difference),
         })}
       </Text>
     </Ticket>

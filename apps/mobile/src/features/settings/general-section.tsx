@@ -27,7 +27,12 @@ export function GeneralSection(): ReactNode {
           icon={Vibrate}
           title={t('settings.haptics')}
         />
-        <SettingSwitch name="sound" icon={Volume} title={t('settings.sound')} />
+        <SettingSwitch
+          name="sound"
+          icon={Volume}
+          title={t('settings.sound.title')}
+          detail={t('settings.sound.about')}
+        />
         <NoticesSwitch />
       </Group>
     </Section>

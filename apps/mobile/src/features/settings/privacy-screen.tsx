@@ -1,4 +1,4 @@
-import { Box, Group, IconTile, Row, Text } from '@earnstile/ui';
+import { Group, Row } from '@earnstile/ui';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,8 +7,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PushedScreen } from '../../shell/pushed-screen';
+import { Headline } from './headline';
 
-const PROMISES = [
+const TOPICS = [
   { name: 'device', icon: Smartphone },
   { name: 'locks', icon: Lock },
   { name: 'ai', icon: Sparkles },
@@ -19,14 +20,9 @@ export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <PushedScreen title={t('settings.privacy.title')} parent="/settings">
-      <Box tw="items-center gap-3 pb-2">
-        <IconTile icon={EyeOff} tone="indigo" size="lg" />
-        <Text role="heading" aria-level={2} variant="heading" tw="text-center">
-          {t('settings.privacy.headline')}
-        </Text>
-      </Box>
+      <Headline icon={EyeOff} title={t('settings.privacy.headline')} />
       <Group>
-        {PROMISES.map(({ name, icon }) => (
+        {TOPICS.map(({ name, icon }) => (
           <Row
             key={name}
             icon={icon}

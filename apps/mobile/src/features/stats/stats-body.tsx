@@ -25,12 +25,13 @@ export const StatsBody = memo(function StatsBody({
   length,
 }: RecentDays & { length: StatsPeriod }): ReactNode {
   const { t } = useTranslation();
-  const insights = useApp((state) => allows(state.profile, 'insights'));
+  const hasInsights = useApp((state) => allows(state.profile, 'insights'));
   const period = periodEnding(rows, today, length);
   return (
     <>
       <MinutesCard period={period} />
       {!isEmptyDay(period.total) && <PeriodFigures total={period.total} />}
+      {hasInsights && <AccuracyCard period={period} />}
       <Group>
         <Row
           icon={CalendarCheck}
@@ -41,15 +42,9 @@ export const StatsBody = memo(function StatsBody({
         />
       </Group>
       <StreakCard rows={rows} today={today} />
+      {hasInsights && <DeckInsights today={today} />}
       <LatestStub />
-      {insights ? (
-        <>
-          <AccuracyCard period={period} />
-          <DeckInsights today={today} />
-        </>
-      ) : (
-        <InsightsTeaser />
-      )}
+      {!hasInsights && <InsightsTeaser />}
     </>
   );
 });

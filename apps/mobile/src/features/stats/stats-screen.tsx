@@ -21,8 +21,8 @@ export function StatsScreen(): ReactNode {
     )
   );
   // A period that opened the paywall shows as soon as Pro is bought.
-  const [wanted, setWanted] = useState<StatsPeriod>(SHORTEST);
-  const length = allowed.includes(wanted) ? wanted : SHORTEST;
+  const [requestedLength, setRequestedLength] = useState<StatsPeriod>(SHORTEST);
+  const length = allowed.includes(requestedLength) ? requestedLength : SHORTEST;
 
   return (
     <TabScreen title={t('common.tabs.stats')}>
@@ -35,7 +35,7 @@ export function StatsScreen(): ReactNode {
           icon: allowed.includes(count) ? undefined : Lock,
         }))}
         onChange={(days) => {
-          setWanted(days);
+          setRequestedLength(days);
           if (!allowed.includes(days)) openPaywall('statsDays');
         }}
       />

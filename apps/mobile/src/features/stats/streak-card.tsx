@@ -13,7 +13,7 @@ import { DateAxis } from './chart/date-axis';
 import { Legend } from './chart/legend';
 import type { RecentDays } from './use-recent-days';
 
-const inStreak = (day?: Day): boolean =>
+const isInStreak = (day?: Day): boolean =>
   day?.mark === 'played' || day?.mark === 'forgiven';
 
 export const StreakCard = memo(function StreakCard({
@@ -24,12 +24,16 @@ export const StreakCard = memo(function StreakCard({
   const current = useApp(({ profile }) => streakOn(profile.streak, today));
   const best = useApp(({ profile }) => profile.streak.best);
   const weeks = streakCalendar(rows, today);
+  const dateRange = useDateRange({
+    from: weeks[0]?.[0]?.date ?? today,
+    to: today,
+  });
   return (
     <Section title={t('stats.streak.title')}>
       <Card testID="streak-card">
-        <Box accessible tw="flex-row items-center gap-3">
+        <Box accessible tw="flex-row flex-wrap items-center gap-x-3">
           <IconTile icon={Flame} tone={current > 0 ? 'accent' : 'quiet'} />
-          <Box tw="flex-1">
+          <Box tw="shrink grow">
             <Text testID="stats-streak" variant="figure">
               {t('common.days', { count: current })}
             </Text>
@@ -37,6 +41,9 @@ export const StreakCard = memo(function StreakCard({
               {t('stats.streak.best', { count: best })}
             </Text>
           </Box>
+          <Text variant="caption" color="muted" tw="self-start pt-1">
+            {dateRange}
+          </Text>
         </Box>
         <Box tw="gap-2">
           <DateAxis dates={weeks[0]?.map(({ date }) => date) ?? []} />
@@ -47,8 +54,8 @@ export const StreakCard = memo(function StreakCard({
                   key={day.date}
                   {...day}
                   joins={{
-                    before: inStreak(day) && inStreak(week[index - 1]),
-                    after: inStreak(day) && inStreak(week[index + 1]),
+                    before: isInStreak(day) && isInStreak(week[index - 1]),
+                    after: isInStreak(day) && isInStreak(week[index + 1]),
                   }}
                 />
               ))}

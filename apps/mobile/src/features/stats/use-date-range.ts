@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../shell/locale';
 
 /** "1 Jan – 7 Jan". */
-export function useDateRange({ from, to }: Period): string {
+export function useDateRange({
+  from,
+  to,
+}: Pick<Period, 'from' | 'to'>): string {
   const { t } = useTranslation();
   const formats = useFormats();
   return t('stats.range', {

@@ -1,6 +1,8 @@
-import { minutesGained, type DayFigures } from '@earnstile/core';
+import { HOUR, MINUTE, minutesGained, type DayFigures } from '@earnstile/core';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../shell/locale';
+
+const MINUTES_PER_HOUR = HOUR / MINUTE;
 
 const AMOUNTS = {
   earned: minutesGained,
@@ -29,12 +31,19 @@ export function useMeasure(): (
 ) => Measure {
   const { t } = useTranslation();
   const formats = useFormats();
+  const formatDuration = (totalMinutes: number): string => {
+    const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+    const minutes = totalMinutes % MINUTES_PER_HOUR;
+    if (hours === 0) return t('common.minutes', { minutes });
+    if (minutes === 0) return t('stats.hours', { hours });
+    return t('stats.hoursAndMinutes', { hours, minutes });
+  };
   return (name, figures) => {
     const amount = AMOUNTS[name](figures);
     const measure = { label: t(`stats.${name}`), amount };
     switch (name) {
       case 'focus':
-        return { ...measure, value: t('common.minutes', { minutes: amount }) };
+        return { ...measure, value: formatDuration(amount) };
       case 'clean':
         return {
           ...measure,

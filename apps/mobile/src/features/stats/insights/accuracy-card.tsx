@@ -1,5 +1,5 @@
 import { accuracyOf, type Period } from '@earnstile/core';
-import { Box, Card, Ring, Section, Text } from '@earnstile/ui';
+import { Box, Card, Ring, Text } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shell/locale';
@@ -25,35 +25,32 @@ export function AccuracyCard({ period }: { period: Period }): ReactNode {
     };
   });
   return (
-    <Section title={t('stats.accuracy.title')}>
-      <Card>
-        <Box
-          accessible
-          testID="stats-accuracy"
-          tw="flex-row items-center gap-4"
-        >
-          <Ring size={72} thickness={8} share={accuracy} color="progress">
-            <Text variant="strong" maxFontSizeMultiplier={1}>
-              {formats.percent(accuracy)}
-            </Text>
-          </Ring>
-          <Box tw="flex-1">
-            <Text variant="figure">
-              {t('common.outOf', { part: total.earned, total: total.answers })}
-            </Text>
-            <Text variant="detail" color="muted">
-              {t('stats.accuracy.about')}
-            </Text>
-          </Box>
+    <Card>
+      <Text role="heading" aria-level={2} variant="overline" color="muted">
+        {t('stats.accuracy.title')}
+      </Text>
+      <Box accessible testID="stats-accuracy" tw="flex-row items-center gap-4">
+        <Ring size={72} thickness={8} share={accuracy} color="progress">
+          <Text variant="strong" maxFontSizeMultiplier={1}>
+            {formats.percent(accuracy)}
+          </Text>
+        </Ring>
+        <Box tw="flex-1">
+          <Text variant="figure">
+            {t('common.outOf', { part: total.earned, total: total.answers })}
+          </Text>
+          <Text variant="detail" color="muted">
+            {t('stats.accuracy.about')}
+          </Text>
         </Box>
-        <DayChart
-          label={t('stats.accuracy.title')}
-          bars={bars}
-          top={1}
-          format={formats.percent}
-          height={CHART_HEIGHT}
-        />
-      </Card>
-    </Section>
+      </Box>
+      <DayChart
+        label={t('stats.accuracy.title')}
+        bars={bars}
+        top={1}
+        format={formats.percent}
+        height={CHART_HEIGHT}
+      />
+    </Card>
   );
 }

@@ -13,9 +13,10 @@ import Check from 'lucide-react-native/icons/check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '../../../shell/locale';
+import { dotted, useLanguage } from '../../../shell/locale';
 import { useLoaded } from '../../../shell/use-loaded';
 import { useStore } from '../../../store';
+import { useAnswerText } from '../../library/use-answer-text';
 import { useDeckTitle } from '../../library/use-library';
 import { openStudy } from '../../round/open-study';
 import { loadHardest } from './load-hardest';
@@ -24,7 +25,8 @@ export function HardestCards({ decks }: { decks: readonly Deck[] }): ReactNode {
   const { t } = useTranslation();
   const { read } = useStore();
   const language = useLanguage();
-  const titleOf = useDeckTitle();
+  const getDeckTitle = useDeckTitle();
+  const getAnswerText = useAnswerText();
   const hardest = useLoaded(
     useCallback(() => {
       const deckIds = decks.map(({ id }) => id);
@@ -54,7 +56,7 @@ export function HardestCards({ decks }: { decks: readonly Deck[] }): ReactNode {
                     {card.prompt}
                   </Text>
                   <Text variant="detail" color="muted" numberOfLines={1}>
-                    {titleOf(deckId)}
+                    {dotted(getAnswerText(card), getDeckTitle(deckId))}
                   </Text>
                 </Box>
                 <Badge
