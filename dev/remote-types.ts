@@ -9,6 +9,7 @@ export interface Remote {
   passTime(ms: number): void;
   turnClock(ms: number): void;
   reboot(): void;
+  closeEarnstile(): void;
   setBlocker(switches: Partial<BlockerSwitches>): void;
   setNoticesGranted(grants: boolean): void;
   setStorageFull(full: boolean): void;

@@ -1,7 +1,7 @@
 import { loadBundledCards } from '@earnstile/content';
 import { newId } from '@earnstile/mobile/src/shell/earnstile';
 import { Store } from '@earnstile/mobile/src/store';
-import { reboot, wakeEarnstile } from './phone/power';
+import { closeEarnstile, reboot, wakeEarnstile } from './phone/power';
 import type { Remote } from './remote-types';
 import { billing, blocker, clock, disk, notifier, services } from './services';
 
@@ -10,6 +10,7 @@ export const remote: Remote = {
   passTime: clock.pass,
   turnClock: clock.turn,
   reboot: () => void reboot(),
+  closeEarnstile,
   setBlocker: (switches) => blocker.state.setState(switches),
   setNoticesGranted: (grants) => notifier.state.setState({ grants }),
   setStorageFull: (full) => disk.state.setState({ full }),

@@ -12,6 +12,7 @@ import { createForeground } from './stand-ins/foreground';
 import { keep } from './stand-ins/keep';
 import { createNotifier } from './stand-ins/notifier';
 import { createRelay } from './stand-ins/relay';
+import { createWidgets } from './stand-ins/widgets';
 
 export const foreground = createForeground(APP_IDS.Earnstile);
 export const clock = createClock(keep);
@@ -22,6 +23,7 @@ export const disk = createDisk(keep, deviceServices.keyValue);
 export const dice = createDice(keep);
 export const connectivity = createConnectivity(keep);
 export const relay = createRelay(keep, clock);
+export const widgets = createWidgets(keep, clock);
 
 const relayUrl = process.env.EXPO_PUBLIC_RELAY_URL;
 
@@ -35,5 +37,6 @@ export const services: Services = {
   billing,
   notifier,
   connectivity,
+  widgets,
   relay: relayUrl ? createRelayClient(relayUrl) : relay,
 };

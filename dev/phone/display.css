@@ -85,15 +85,6 @@
   width: min(100%, 460px);
   margin-inline: auto;
 }
-.widgets {
-  display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
-  gap: 12px;
-  padding-inline: 8px;
-}
-.widgets:empty {
-  display: none;
-}
 .app-grid {
   display: grid;
   grid-template-columns: repeat(4, 1fr);

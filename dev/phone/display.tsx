@@ -13,7 +13,7 @@ import { SystemBars } from './system-bars';
 /** Whatever is in front. Earnstile, the child, stays mounted behind it. */
 export function Display({ children }: { children: ReactNode }): ReactNode {
   const front = useStore(foreground, (state) => state.front);
-  const { on } = useStore(power);
+  const { on, appRunning } = useStore(power);
   if (!on) return <div className="display" />;
   return (
     <div className="display">
@@ -22,7 +22,7 @@ export function Display({ children }: { children: ReactNode }): ReactNode {
         data-testid="earnstile"
         inert={front !== APP_IDS.Earnstile}
       >
-        {children}
+        {appRunning && children}
       </div>
       {front === HOME_SCREEN && <HomeScreen />}
       {front === LOCK_SCREEN && <LockScreen />}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { AppName } from '../stand-ins/app-ids';
 import { INSTALLED_APPS } from '../stand-ins/installed-apps';
 import { AppIcon } from './app-icon';
-import { HOME_WIDGETS } from './widget-slots';
+import { HomeWidgets } from './widgets/home-widgets';
 
 const DOCKED: AppName[] = ['Phone', 'Browser', 'Settings', 'Earnstile'];
 const LOOSE = INSTALLED_APPS.filter(({ name }) => !DOCKED.includes(name));
@@ -11,11 +11,7 @@ export function HomeScreen(): ReactNode {
   return (
     <section className="layer wallpaper" aria-label="Home screen">
       <div className="home-page">
-        <div className="widgets">
-          {HOME_WIDGETS.map((Widget, place) => (
-            <Widget key={place} />
-          ))}
-        </div>
+        <HomeWidgets />
         <div className="app-grid">
           {LOOSE.map(({ name }) => (
             <AppIcon key={name} name={name} />

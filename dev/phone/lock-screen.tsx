@@ -4,7 +4,7 @@ import { foreground, notifier } from '../services';
 import { HOME_SCREEN } from '../stand-ins/foreground';
 import { iconOf } from '../stand-ins/installed-apps';
 import { dayOf, timeOf, useNow } from './use-now';
-import { LOCK_WIDGETS } from './widget-slots';
+import { FocusWidget } from './widgets/focus-widget';
 
 export function LockScreen(): ReactNode {
   const now = useNow();
@@ -13,9 +13,7 @@ export function LockScreen(): ReactNode {
     <section className="layer wallpaper lock-screen" aria-label="Lock screen">
       <p>{dayOf(now)}</p>
       <time>{timeOf(now)}</time>
-      {LOCK_WIDGETS.map((Widget, place) => (
-        <Widget key={place} />
-      ))}
+      <FocusWidget />
       <ul aria-label="Notices">
         {delivered.map(({ id, at, text }) => (
           <li key={`${id}-${at}`}>

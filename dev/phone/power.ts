@@ -4,10 +4,10 @@ import { install } from '../profiles/install';
 import type { Seed } from '../profiles/seed';
 import { blocker, clock, disk, foreground, notifier } from '../services';
 import { APP_IDS } from '../stand-ins/app-ids';
-import { LOCK_SCREEN } from '../stand-ins/foreground';
+import { HOME_SCREEN, LOCK_SCREEN } from '../stand-ins/foreground';
 import { keep } from '../stand-ins/keep';
 
-export const power = createStore(() => ({ on: false }));
+export const power = createStore(() => ({ on: false, appRunning: true }));
 const lastStop = keep('power', { rebooted: false });
 
 /** On the web, React Native's `AppState` follows this event. */
@@ -23,9 +23,17 @@ export async function switchOn(seed?: Seed): Promise<void> {
   blocker.watch();
   notifier.watch();
   foreground.subscribe(({ front }, before) => {
-    if (front === APP_IDS.Earnstile && front !== before.front) wakeEarnstile();
+    if (front !== APP_IDS.Earnstile || front === before.front) return;
+    power.setState({ appRunning: true });
+    wakeEarnstile();
   });
   power.setState({ on: true });
+}
+
+/** Unmounts Earnstile until it is next opened, and shows the home screen. */
+export function closeEarnstile(): void {
+  foreground.setState({ front: HOME_SCREEN });
+  flushSync(() => power.setState({ appRunning: false }));
 }
 
 async function whileOff(work: () => unknown): Promise<void> {

@@ -12,6 +12,8 @@ export class Switches {
   constructor(readonly page: Page) {}
 
   readonly now = this.remote('now');
+  /** Kills Earnstile and shows the home screen. It starts when next opened. */
+  readonly closeEarnstile = this.remote('closeEarnstile');
   readonly setBlocker = this.remote('setBlocker');
   readonly setNoticesGranted = this.remote('setNoticesGranted');
   readonly setStorageFull = this.remote('setStorageFull');

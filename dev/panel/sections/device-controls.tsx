@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { deviceSize } from '../../phone/device-size';
-import { reboot, startOver } from '../../phone/power';
+import { closeEarnstile, reboot, startOver } from '../../phone/power';
 import { disk } from '../../services';
 import { Actions } from '../actions';
 import { Choice } from '../choice';
@@ -17,7 +17,11 @@ export function DeviceControls(): ReactNode {
       />
       <Actions
         label="Interrupt"
-        actions={{ Reboot: reboot, 'Kill Earnstile': () => location.reload() }}
+        actions={{
+          Reboot: reboot,
+          'Kill Earnstile': () => location.reload(),
+          'Close Earnstile': closeEarnstile,
+        }}
       />
       <Choice
         label="Storage"

@@ -8,6 +8,7 @@ import type { Notifier } from './notifier';
 import type { Pictures } from './pictures';
 import type { Relay } from './relay';
 import type { Sharing } from './sharing';
+import type { Widgets } from './widgets';
 
 export type * from './billing';
 export type * from './blocker';
@@ -18,6 +19,7 @@ export type * from './notifier';
 export type * from './pictures';
 export type * from './relay';
 export type * from './sharing';
+export type * from './widgets';
 
 /** What an entry hands to the app. The screens say so when one is absent. */
 export interface Services {
@@ -32,4 +34,5 @@ export interface Services {
   billing?: Billing;
   notifier?: Notifier;
   relay?: Relay;
+  widgets?: Widgets;
 }
