@@ -1,1 +1,4 @@
-export {};
+export * from './create-duel';
+export * from './duel-score';
+export * from './duel-time';
+export * from './play-duel';

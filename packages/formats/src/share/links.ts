@@ -1,4 +1,16 @@
-import { duelSchema, type CardContent, type Duel } from '@earnstile/core';
+import {
+  cardProblems,
+  countSchema,
+  deckTitleSchema,
+  duelSchema,
+  idSchema,
+  MAX_DUEL_TIME_MS,
+  normalizeDuelTime,
+  toDuelCard,
+  type CardContent,
+  type DuelChallenge,
+  type DuelResult,
+} from '@earnstile/core';
 import { z } from 'zod';
 import { MAX_CARDS, MAX_LINK_LENGTH } from '../limits';
 import { reasonFor, type Outcome, type UnpackRefusal } from '../outcome';
@@ -9,17 +21,10 @@ import { contentOf, openEnvelope, type SharedDeck } from './shared-deck';
 export type { SharedDeck } from './shared-deck';
 
 const FORMAT = 1;
+const MAX_DUEL_ID_LENGTH = 64;
 
-/** What a friend needs in order to play. */
-export type DuelChallenge = Pick<
-  Duel,
-  'id' | 'title' | 'deckSnapshot' | 'ownerTimeMs'
->;
-
-/** What the friend sends back. `id` is the challenge's. */
-export type DuelResult = Required<
-  Pick<Duel, 'id' | 'title' | 'ownerTimeMs' | 'receiverTimeMs'>
->;
+/** Covers the variation in compressed length between values of `ownerTimeMs`. */
+const TIME_RESERVE_LENGTH = 32;
 
 export type LinkContent =
   | { kind: 'deck'; deck: SharedDeck }
@@ -31,11 +36,21 @@ export type LinkRefusal = UnpackRefusal | 'not-a-link' | 'link-too-long';
 export type MadeLink = Outcome<{ link: string }, 'link-too-long'>;
 
 const kindSchema = z.object({ kind: z.enum(['deck', 'duel', 'duel-result']) });
-const duelHead = { id: true, title: true, ownerTimeMs: true } as const;
-const challengeSchema = duelSchema.pick({ ...duelHead, deckSnapshot: true });
-const resultSchema = duelSchema
-  .pick({ ...duelHead, receiverTimeMs: true })
-  .required();
+const duelTimeSchema = countSchema.transform(normalizeDuelTime);
+const duelHeaderSchema = z.object({
+  id: idSchema.max(MAX_DUEL_ID_LENGTH),
+  title: deckTitleSchema,
+  ownerTimeMs: duelTimeSchema,
+});
+const challengeSchema = duelHeaderSchema.extend({
+  // Duel cards skip Review import, so an unanswerable card would block the attempt.
+  deckSnapshot: duelSchema.shape.deckSnapshot.refine((cards) =>
+    cards.every((card) => cardProblems(card).length === 0)
+  ),
+});
+const resultSchema = duelHeaderSchema.extend({
+  receiverTimeMs: duelTimeSchema,
+});
 
 const linkCard = (card: unknown): CardContent =>
   withKnownPicture(contentOf(card));
@@ -61,13 +76,25 @@ export function deckLink(base: string, deck: SharedDeck): MadeLink {
   });
 }
 
-function challengeOf(value: unknown): DuelChallenge {
+function parseChallenge(value: unknown): DuelChallenge {
   const duel = challengeSchema.parse(value);
-  return { ...duel, deckSnapshot: duel.deckSnapshot.map(linkCard) };
+  const deckSnapshot = duel.deckSnapshot.map(linkCard).map(toDuelCard);
+  return { ...duel, deckSnapshot };
 }
 
 export function duelLink(base: string, duel: DuelChallenge): MadeLink {
-  return makeLink(`${base}duel`, { kind: 'duel', ...challengeOf(duel) });
+  return makeLink(`${base}duel`, { kind: 'duel', ...parseChallenge(duel) });
+}
+
+/** Whether `duelLink` will succeed for `duel` with any `ownerTimeMs`. */
+export function fitsDuelLink(
+  base: string,
+  duel: Omit<DuelChallenge, 'ownerTimeMs'>
+): boolean {
+  const outcome = duelLink(base, { ...duel, ownerTimeMs: MAX_DUEL_TIME_MS });
+  return (
+    outcome.ok && outcome.link.length + TIME_RESERVE_LENGTH <= MAX_LINK_LENGTH
+  );
 }
 
 /** Opens the same `duel` route as the challenge. */
@@ -80,7 +107,7 @@ export function duelResultLink(base: string, result: DuelResult): MadeLink {
 
 function linkContent(value: unknown): LinkContent {
   const { kind } = kindSchema.parse(value);
-  if (kind === 'duel') return { kind, duel: challengeOf(value) };
+  if (kind === 'duel') return { kind, duel: parseChallenge(value) };
   if (kind === 'duel-result') {
     return { kind, result: resultSchema.parse(value) };
   }
@@ -98,6 +125,11 @@ function findFragment(text: string): string[] {
     if (match[0].length > (longest[0]?.length ?? 0)) longest = match;
   }
   return longest;
+}
+
+/** The `<format>.<payload>` fragment of the link in `text`, or '' if none. */
+export function extractFragment(text: string): string {
+  return findFragment(text).slice(1).join('.');
 }
 
 /**

@@ -14,6 +14,8 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from '../../store';
+import { DuelDeckButton } from '../duels/duel-deck-button';
+import { ShareDeckButton } from '../share/share-deck-button';
 import { storeDeckTitle } from './actions';
 import { DeleteDeck } from './delete-deck';
 import { NameSheet } from './name-sheet';
@@ -58,7 +60,7 @@ export function DeckActions({ deck }: { deck: Deck }): ReactNode {
     },
   ];
   const actions = all.filter(({ offered }) => offered);
-  if (actions.length === 0) return null;
+  if (actions.length === 0) return <DuelDeckButton deck={deck} />;
 
   async function rename(title: string): Promise<void> {
     if ((await storeDeckTitle(store, deck.id, title)) === 'saved') close();
@@ -66,6 +68,7 @@ export function DeckActions({ deck }: { deck: Deck }): ReactNode {
 
   return (
     <>
+      <ShareDeckButton deck={deck} />
       <IconButton
         icon={Ellipsis}
         label={t('decks.actions')}

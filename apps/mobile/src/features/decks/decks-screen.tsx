@@ -18,6 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { TabScreen } from '../../shell/tab-screen';
 import { useApp } from '../../store';
 import { useDeckProgress, useLibrary } from '../library/use-library';
+import { FriendsSection } from '../share/friends-section';
 import { DeckItem } from './deck-item';
 import { openCreate } from './open-deck';
 import { ThemedDeckItem } from './themed-deck-item';
@@ -72,6 +73,7 @@ export function DecksScreen(): ReactNode {
           />
         </Group>
       </Section>
+      <FriendsSection />
       {themed.length > 0 && (
         <Section title={t('decks.themed')}>
           <Box tw="flex-row flex-wrap gap-2.5">
