@@ -1,8 +1,14 @@
+import { cva } from 'class-variance-authority';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/theme';
 import { Box } from './box';
+import { useScrollOverflow } from './use-scroll-overflow';
+
+const footerVariants = cva('border-t', {
+  variants: { divided: { true: 'border-line', false: 'border-transparent' } },
+});
 
 export interface ScreenProps {
   header?: ReactNode;
@@ -31,7 +37,8 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { tw } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const safe = {
+  const { overflows, scrollViewProps } = useScrollOverflow();
+  const safeAreaPadding = {
     paddingTop: top,
     paddingBottom: aboveTabs ? 0 : bottom,
     paddingLeft: left,
@@ -44,20 +51,25 @@ export function Screen({
       style={tw('flex-1 bg-page')}
     >
       {backdrop}
-      <Box tw="flex-1" style={safe}>
+      <Box tw="flex-1" style={safeAreaPadding}>
         {header && <Box tw="column">{header}</Box>}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={tw('column grow gap-4 px-5 pb-5 pt-2')}
+            {...scrollViewProps}
           >
             {children}
           </ScrollView>
         ) : (
           <Box tw="column flex-1">{children}</Box>
         )}
-        {footer && <Box tw="column gap-3 px-5 pb-4 pt-2">{footer}</Box>}
+        {footer && (
+          <Box tw={footerVariants({ divided: overflows || !scroll })}>
+            <Box tw="column gap-3 px-5 pb-4 pt-3">{footer}</Box>
+          </Box>
+        )}
       </Box>
     </KeyboardAvoidingView>
   );

@@ -64,7 +64,7 @@ export const TicketPaper = memo(function TicketPaper({
             <Line
               {...ends}
               stroke="black"
-              strokeOpacity={0.55}
+              strokeOpacity={0.85}
               strokeWidth={3}
               strokeDasharray={[5, 5]}
             />
