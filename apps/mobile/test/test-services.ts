@@ -7,7 +7,7 @@ export class MemoryKeyValue implements KeyValue {
   writes = 0;
   /** From this write on, storage fails, as if the app had been killed. */
   cutAt = Infinity;
-  charactersWritten = 0;
+  bytesWritten = 0;
 
   constructor(readonly data = new Map<string, string>()) {}
 
@@ -17,7 +17,7 @@ export class MemoryKeyValue implements KeyValue {
 
   async set(key: string, value: string) {
     this.count();
-    this.charactersWritten += value.length;
+    this.bytesWritten += Buffer.byteLength(value);
     this.data.set(key, value);
   }
 
