@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../services';
 import { dotted, useFormats } from '../../shell/locale';
-import { pricePerMonth, savingOf } from './offers';
+import { getMonthlyPrice, getSaving } from './offers';
 
 interface OfferPickerProps {
   offers: readonly Offer[];
@@ -21,8 +21,8 @@ export function OfferPicker({
   const { money, percent } = useFormats();
 
   const detailOf = (offer: Offer): string | undefined => {
-    const saving = savingOf(offer, offers);
-    const price = money(pricePerMonth(offer), offer.currency);
+    const saving = getSaving(offer, offers);
+    const price = money(getMonthlyPrice(offer), offer.currency);
     return saving > 0
       ? dotted(
           t('pro.price.monthly', { price }),

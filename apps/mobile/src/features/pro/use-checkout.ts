@@ -4,7 +4,7 @@ import type { Billing, Offer } from '../../services';
 import { useLoaded } from '../../shell/use-loaded';
 import { useStore } from '../../store';
 import { buyPro, restorePro, type BillingOutcome } from './actions';
-import { pricePerMonth } from './offers';
+import { getMonthlyPrice } from './offers';
 
 type Errand = 'buy' | 'restore';
 
@@ -24,7 +24,8 @@ interface Checkout {
 
 const fetchOffers = (billing: Billing): Promise<Offer[]> =>
   billing.getOffers().then(
-    (offers) => [...offers].sort((a, b) => pricePerMonth(a) - pricePerMonth(b)),
+    (offers) =>
+      [...offers].sort((a, b) => getMonthlyPrice(a) - getMonthlyPrice(b)),
     () => []
   );
 

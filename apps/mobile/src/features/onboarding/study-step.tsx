@@ -1,0 +1,37 @@
+import { Button, IconTile, Screen } from '@earnstile/ui';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PermissionBanner } from '../permission/permission-banner';
+import { openStudy } from '../round/open-study';
+import type { StepProps } from './step-props';
+import { StepTitle } from './step-title';
+
+/** The last step when `services.blocker` is absent. */
+export function StudyStep({ header, onNext }: StepProps): ReactNode {
+  const { t } = useTranslation();
+  const startStudy = async (): Promise<void> => {
+    if (await onNext()) openStudy();
+  };
+  const footer = (
+    <>
+      <Button label={t('common.study')} onPress={startStudy} />
+      <Button
+        variant="ghost"
+        size="sm"
+        label={t('common.notNow')}
+        onPress={onNext}
+      />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <IconTile icon={GraduationCap} tone="solid" size="lg" />
+      <StepTitle
+        title={t('onboarding.study.title')}
+        detail={t('onboarding.study.detail')}
+      />
+      <PermissionBanner />
+    </Screen>
+  );
+}
