@@ -62,3 +62,21 @@ export function readStoredPictureNames(page: Page): Promise<IDBValidKey[]> {
       })
   );
 }
+
+/** Generates the rows `word 1,mot 1` to `word N,mot N`. */
+export function createCsvFile(rowCount: number): TestFile {
+  const rows = Array.from(
+    { length: rowCount },
+    (_, index) => `word ${index + 1},mot ${index + 1}`
+  );
+  return { name: 'words.csv', content: rows.join('\n') };
+}
+
+/** Saves from the Review import screen and waits for the deck's screen. */
+export async function saveImport(
+  page: Page,
+  buttonName = 'Save'
+): Promise<void> {
+  await getButton(page, buttonName).click();
+  await getTextbox(page, 'Search cards').waitFor();
+}

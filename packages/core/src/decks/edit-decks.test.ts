@@ -1,7 +1,13 @@
 import { newLock } from '../locks/edit-locks';
 import type { CardContent } from '../model/card';
 import { ESSENTIALS_ID } from '../model/deck';
-import { deleteCard, deleteDeck, editCard, renameDeck } from './edit-decks';
+import {
+  deleteCard,
+  deleteDeck,
+  editCard,
+  renameDeck,
+  setLockDeck,
+} from './edit-decks';
 import { withExamDate } from './exam';
 import { DeckFixture } from './test/deck-fixture';
 
@@ -78,6 +84,23 @@ describe('renameDeck', () => {
   test('refuses a blank title', () => {
     expect(renameDeck(getState().decks, 'french', ' ')).toBe('bad-title');
   });
+});
+
+describe('setLockDeck', () => {
+  test.each([
+    { before: ['biology'], included: true, after: ['french', 'biology'] },
+    { before: ['french'], included: true, after: ['french'] },
+    { before: ['french', 'biology'], included: false, after: ['biology'] },
+    { before: ['french'], included: false, after: [ESSENTIALS_ID] },
+  ])(
+    'included=$included turns $before into $after',
+    ({ before, included, after }) => {
+      addLock(before);
+      const setting = { lockId: 'lock', deckId: 'french', included };
+      fixture.applyChange(setLockDeck(getState().locks, setting));
+      expect(getState().locks[0]?.deckIds).toEqual(after);
+    }
+  );
 });
 
 describe('deleteDeck', () => {

@@ -17,7 +17,7 @@ export type NewDeck = Pick<Deck, 'id' | 'title' | 'source' | 'language'>;
 
 const isFlagged = (card: CardContent): boolean => cardProblems(card).length > 0;
 
-function changing<Item>(
+function replaceItem<Item>(
   items: readonly Item[],
   before: Item,
   after: Item
@@ -76,7 +76,7 @@ export function saveCards(
   return {
     replace: {
       decks: exists
-        ? changing(state.decks, deck, filled)
+        ? replaceItem(state.decks, deck, filled)
         : [...state.decks, filled],
     },
     append: ofDeck('cards', deck.id, cards),
@@ -93,7 +93,7 @@ export function editCard(
   if (!card) return 'gone';
   if (isFlagged(content)) return 'flagged';
   const edited = { ...content, id: cardId, deckId };
-  return { replace: ofDeck('cards', deckId, changing(cards, card, edited)) };
+  return { replace: ofDeck('cards', deckId, replaceItem(cards, card, edited)) };
 }
 
 export function deleteCard(
@@ -109,7 +109,10 @@ export function deleteCard(
   return {
     profile: abandoning(state.profile, (card) => card.cardId === cardId),
     replace: {
-      decks: changing(state.decks, deck, { ...deck, cardCount: cards.length }),
+      decks: replaceItem(state.decks, deck, {
+        ...deck,
+        cardCount: cards.length,
+      }),
       ...ofDeck('cards', deckId, cards),
       ...ofDeck(
         'reviews',
@@ -130,13 +133,32 @@ export function renameDeck(
   if (!deck) return 'gone';
   const title = deckTitleSchema.safeParse(typed).data;
   if (!title) return 'bad-title';
-  return { replace: { decks: changing(decks, deck, { ...deck, title }) } };
+  return { replace: { decks: replaceItem(decks, deck, { ...deck, title }) } };
 }
 
-/** A lock that asked from this deck alone asks from Essentials instead. */
-function withoutDeck(lock: Lock, deckId: string): Lock {
+/** Falls back to Essentials if `deckId` is the lock's only deck. */
+function removeDeckFromLock(lock: Lock, deckId: string): Lock {
   const others = lock.deckIds.filter((id) => id !== deckId);
   return { ...lock, deckIds: others.length > 0 ? others : [ESSENTIALS_ID] };
+}
+
+export interface LockDeckSetting {
+  lockId: string;
+  deckId: string;
+  included: boolean;
+}
+
+/** Includes a deck in a lock's `deckIds`, or excludes it. */
+export function setLockDeck(
+  locks: readonly Lock[],
+  { lockId, deckId, included }: LockDeckSetting
+): Change | 'gone' {
+  const lock = locks.find(({ id }) => id === lockId);
+  if (!lock) return 'gone';
+  const updatedLock = included
+    ? { ...lock, deckIds: [...new Set([deckId, ...lock.deckIds])] }
+    : removeDeckFromLock(lock, deckId);
+  return { replace: { locks: replaceItem(locks, lock, updatedLock) } };
 }
 
 export function deleteDeck(
@@ -152,7 +174,7 @@ export function deleteDeck(
     ),
     replace: {
       decks,
-      locks: state.locks.map((lock) => withoutDeck(lock, deckId)),
+      locks: state.locks.map((lock) => removeDeckFromLock(lock, deckId)),
       tallies: state.tallies.filter((tally) => tally.deckId !== deckId),
       ...ofDeck('cards', deckId, []),
       ...ofDeck('reviews', deckId, []),

@@ -1,4 +1,4 @@
-import { cva } from 'class-variance-authority';
+import { cva, type VariantProps } from 'class-variance-authority';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Box } from './box';
@@ -12,6 +12,17 @@ const mark = cva('h-6 w-6 items-center justify-center border-2', {
     disabled: { true: 'opacity-40' },
   },
 });
+
+/** The indicator only; its pressable parent carries the role and state. */
+export function CheckMark(variants: VariantProps<typeof mark>): ReactNode {
+  return (
+    <Box tw={mark(variants)}>
+      {variants.checked && (
+        <Icon glyph={Check} size={16} color="navy" strokeWidth={3} />
+      )}
+    </Box>
+  );
+}
 
 interface CheckRowProps extends Omit<RowProps, 'trailing'> {
   checked: boolean;
@@ -29,11 +40,7 @@ export function CheckRow({
       role={role}
       aria-checked={checked}
       trailing={
-        <Box tw={mark({ role, checked, disabled: props.disabled })}>
-          {checked && (
-            <Icon glyph={Check} size={16} color="navy" strokeWidth={3} />
-          )}
-        </Box>
+        <CheckMark role={role} checked={checked} disabled={props.disabled} />
       }
       {...props}
     />

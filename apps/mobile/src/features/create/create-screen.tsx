@@ -19,7 +19,7 @@ export function CreateScreen(): ReactNode {
     decks.find(({ id }) => id === params.deck)
   );
   const focused = useIsFocused();
-  const [shown, setShown] = useState(CREATE_TABS[0]);
+  const [selectedTab, setSelectedTab] = useState(CREATE_TABS[0]);
   const [request, setRequest] = useState<ChatbotRequest>({ material: '' });
   const [filledTabs, countFilled] = useReducer(
     (sum: number, by: number) => sum + by,
@@ -28,7 +28,7 @@ export function CreateScreen(): ReactNode {
 
   function askChatbot(next: ChatbotRequest): void {
     setRequest(next);
-    setShown(CHATBOT_TAB);
+    setSelectedTab(CHATBOT_TAB);
   }
 
   return (
@@ -40,10 +40,10 @@ export function CreateScreen(): ReactNode {
       parent={deck ? deckHref(deck.id) : '/decks'}
     >
       <TabStrip
-        shown={shown}
+        selectedTab={selectedTab}
         onChange={(tab) => {
           Keyboard.dismiss();
-          setShown(tab);
+          setSelectedTab(tab);
         }}
       />
       <CountFilledTab value={countFilled}>
@@ -51,7 +51,7 @@ export function CreateScreen(): ReactNode {
           <Box
             key={tab.label}
             role="tabpanel"
-            tw={tab === shown ? 'flex-1' : 'hidden'}
+            tw={tab === selectedTab ? 'flex-1' : 'hidden'}
           >
             <tab.Panel
               deckId={deck?.id}

@@ -4,10 +4,12 @@ import {
   editCard,
   renameDeck,
   saveCards,
+  setLockDeck,
   withExamDate,
   type CardContent,
   type CardRef,
   type LocalDate,
+  type LockDeckSetting,
   type NewDeck,
   type SaveCardsRefusal,
 } from '@earnstile/core';
@@ -96,6 +98,13 @@ export function storeDeckTitle(
   return store.change<'bad-title' | 'gone'>(({ decks }) =>
     renameDeck(decks, deckId, title)
   );
+}
+
+export function storeLockDeck(
+  store: Store,
+  setting: LockDeckSetting
+): Promise<Outcome<'gone'>> {
+  return store.change<'gone'>(({ locks }) => setLockDeck(locks, setting));
 }
 
 export function storeExamDate(

@@ -19,25 +19,26 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useApp, useCollection } from '../../store';
 import { CardList } from './card-list';
 import { CardPreview } from './card-preview';
 import { CardRow } from './card-row';
 import { DeckHeading } from './deck-heading';
-import { DeckStanding } from './deck-standing';
+import { DeckOverview } from './deck-overview';
 import { openCardEditor } from './open-deck';
 import { useIsOwnDeck } from './use-deck-cards';
 
 const FILTERS = ['all', 'due', 'new', 'mastered'] as const;
 
-const edit = ({ deckId, id }: Card): void => openCardEditor(deckId, id);
+const openEditor = ({ deckId, id }: Card): void => openCardEditor(deckId, id);
 
 interface DeckCardsProps {
   deck: Deck;
   cards: readonly Card[];
 }
 
-/** A deck's page: its standing, and then its cards, to search and filter. */
+/** A deck's overview, followed by its searchable, filterable card list. */
 export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
   const { t } = useTranslation();
   const own = useIsOwnDeck(deck.id);
@@ -46,9 +47,10 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
   const reviews = useMemo(() => reviewsByCard(stored ?? []), [stored]);
   const [filter, setFilter] = useState<Standing | 'all'>('all');
   const [previewed, setPreviewed] = useState<Card | null>(null);
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
-  const shown = useMemo(
+  const [isSearching, setIsSearching] = useState(false);
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText);
+  const matchingCards = useMemo(
     () =>
       searchCards(cards, query).filter(
         ({ id }) =>
@@ -57,11 +59,17 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
     [cards, query, filter, reviews, today]
   );
 
+  function cancelSearch(): void {
+    Keyboard.dismiss();
+    setSearchText('');
+    setIsSearching(false);
+  }
+
   const header = (
-    <Box tw="gap-4 pb-3 pt-2">
+    <Box tw="gap-3 pb-3">
       <DeckHeading deck={deck} />
-      {/* Out of the way of a search, whose results must clear the keyboard. */}
-      {!typed && <DeckStanding deck={deck} />}
+      {/* Hidden during a search, so that results fit above the keyboard. */}
+      {!isSearching && <DeckOverview deck={deck} />}
       <Box tw="gap-2.5">
         <TextField
           hideLabel
@@ -71,16 +79,17 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="search"
-          value={typed}
-          onChangeText={setTyped}
+          value={searchText}
+          onChangeText={setSearchText}
+          onFocus={() => setIsSearching(true)}
           trailing={
-            !!typed && (
+            isSearching && (
               <IconButton
                 icon={X}
                 color="muted"
                 tw="-me-3"
-                label={t('create.check.clear')}
-                onPress={() => setTyped('')}
+                label={t('common.cancel')}
+                onPress={cancelSearch}
               />
             )
           }
@@ -101,7 +110,7 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
   return (
     <>
       <CardList
-        data={shown}
+        data={matchingCards}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -111,7 +120,7 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
           <CardRow
             card={item}
             standing={standingOf(reviews.get(item.id), today)}
-            onPress={own ? edit : setPreviewed}
+            onPress={own ? openEditor : setPreviewed}
           />
         )}
       />

@@ -30,12 +30,6 @@ export function DeckDetail({ deck }: { deck: Deck }): ReactNode {
     label: t('decks.addCard'),
     onPress: (): void => (limit ? openPaywall(limit) : openCardEditor(deck.id)),
   };
-  const actions = (
-    <>
-      {own && !empty && <IconButton {...addCard} />}
-      <DeckActions deck={deck} />
-    </>
-  );
   const footer = empty ? (
     <>
       <Button {...addCard} />
@@ -46,20 +40,24 @@ export function DeckDetail({ deck }: { deck: Deck }): ReactNode {
       />
     </>
   ) : (
-    <Button
-      icon={needsPro ? Lock : GraduationCap}
-      label={t(needsPro ? 'decks.studyWithPro' : 'common.study')}
-      onPress={() =>
-        needsPro ? openPaywall('themedDecks') : openStudy({ deckId: deck.id })
-      }
-    />
+    <Box tw="flex-row flex-wrap gap-2">
+      {own && <Button variant="outline" tw="grow" {...addCard} />}
+      <Button
+        tw="shrink grow basis-32"
+        icon={needsPro ? Lock : GraduationCap}
+        label={t(needsPro ? 'decks.studyWithPro' : 'common.study')}
+        onPress={() =>
+          needsPro ? openPaywall('themedDecks') : openStudy({ deckId: deck.id })
+        }
+      />
+    </Box>
   );
 
   return (
     <PushedScreen
       scroll={empty}
       parent="/decks"
-      actions={actions}
+      actions={<DeckActions deck={deck} />}
       footer={footer}
     >
       {empty ? (

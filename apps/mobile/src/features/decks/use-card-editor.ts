@@ -7,6 +7,7 @@ import { useStore } from '../../store';
 import { openPaywall } from '../pro/open-paywall';
 import { removeCard, storeCards, storeEditedCard } from './actions';
 import { toCard, toValues, type CardValues } from './card-form/card-values';
+import { getDefaultPrompt } from './card-form/default-prompt';
 import type { OnPicture } from './card-form/picture-field';
 import { useCardForm, type CardForm } from './card-form/use-card-form';
 import { deckHref } from './open-deck';
@@ -38,14 +39,15 @@ export function useCardEditor(deckId: string, card?: Card): CardEditing {
   const ref = card && { deckId, cardId: card.id };
   const leaving = done?.after === 'leave';
 
-  // An effect: the guard must be down, and the submit over, before either.
+  // Runs as an effect, after the submit ends and `DiscardGuard` is disabled.
   useEffect(() => {
     if (done?.after === 'leave') goBack(deckHref(deckId));
     if (done?.after === 'add-another') {
       setFocus('prompt');
-      reset(toValues({ ...BLANK, mode: getValues('mode') }));
+      const mode = getValues('mode');
+      reset(toValues({ ...BLANK, mode, prompt: getDefaultPrompt(t, mode) }));
     }
-  }, [done, deckId, reset, getValues, setFocus]);
+  }, [done, deckId, reset, getValues, setFocus, t]);
 
   async function save(values: CardValues, after: After): Promise<void> {
     const outcome = await (ref

@@ -54,7 +54,9 @@ export function ColumnOptions({ source, drafting }: OptionProps): ReactNode {
               onChange={(column) => choose(choosing(chosen, side, column))}
             />
             <Text variant="detail" color="muted" numberOfLines={1}>
-              {source.columns[chosen[side]]?.sample}
+              {t('create.check.sample', {
+                text: source.columns[chosen[side]]?.sample,
+              })}
             </Text>
           </Section>
         ))}

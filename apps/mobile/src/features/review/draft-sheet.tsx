@@ -1,7 +1,7 @@
 import type { Draft } from '@earnstile/formats';
 import { Box, Button, IconButton, Sheet } from '@earnstile/ui';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardFields } from '../decks/card-form/card-fields';
 import { toCard } from '../decks/card-form/card-values';
@@ -16,7 +16,7 @@ interface DraftSheetProps {
   onClose: () => void;
 }
 
-/** Edits one draft. Closing keeps what was typed: an unfinished card is flagged. */
+/** Edits one draft. Closing applies the edit unvalidated, so it may be flagged. */
 export function DraftSheet({
   draft,
   drafting,
@@ -25,13 +25,19 @@ export function DraftSheet({
 }: DraftSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useCardForm(draft.card);
+  const { handleSubmit } = form;
 
-  function keep(): void {
+  // A no-op submit shows a flagged draft's errors and focuses the first one.
+  useEffect(() => {
+    if (draft.problems.length > 0) void handleSubmit(() => undefined)();
+  }, [draft, handleSubmit]);
+
+  function applyEdit(): void {
     drafting.edit(draft.key, toCard(form.getValues()));
     onClose();
   }
 
-  function remove(): void {
+  function removeDraft(): void {
     drafting.remove([draft.key]);
     onClose();
   }
@@ -40,7 +46,7 @@ export function DraftSheet({
     <Sheet
       open
       title={t('decks.card.edit')}
-      onClose={form.formState.isDirty ? keep : onClose}
+      onClose={form.formState.isDirty ? applyEdit : onClose}
       footer={
         <Box tw="flex-row gap-2">
           <IconButton
@@ -49,12 +55,12 @@ export function DraftSheet({
             color="wrong"
             tw="h-14 w-14 rounded-lg"
             label={t('create.check.remove')}
-            onPress={remove}
+            onPress={removeDraft}
           />
           <Button
             tw="flex-1"
             label={t('common.done')}
-            onPress={() => void form.handleSubmit(keep)()}
+            onPress={() => void handleSubmit(applyEdit)()}
           />
         </Box>
       }

@@ -1,8 +1,15 @@
 import { freeRoomIn } from '@earnstile/core';
 import type { Draft } from '@earnstile/formats';
-import { Box, Button, card, Icon, Press, Screen, Text } from '@earnstile/ui';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {
+  Box,
+  Button,
+  card,
+  CheckMark,
+  Press,
+  Screen,
+  Text,
+} from '@earnstile/ui';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloseBar } from '../../shell/close-bar';
@@ -18,7 +25,7 @@ interface KeepCardsProps {
   onClose: () => void;
 }
 
-/** Choosing as many cards as fit without Pro. The first ones start out chosen. */
+/** Selects drafts up to the free card limit, with the first ones preselected. */
 export function KeepCards({
   drafts,
   duplicates,
@@ -26,42 +33,47 @@ export function KeepCards({
   onClose,
 }: KeepCardsProps): ReactNode {
   const { t } = useTranslation();
-  const [room] = useState(freeRoomIn(saving.into));
-  const sound = useMemo(
+  const [capacity] = useState(freeRoomIn(saving.into));
+  const validDrafts = useMemo(
     () => drafts.filter(({ problems }) => problems.length === 0),
     [drafts]
   );
-  const [chosen, setChosen] = useState<ReadonlySet<Draft>>(
+  const [selection, setSelection] = useState<ReadonlySet<Draft>>(
     () =>
-      new Set(sound.filter(({ key }) => !duplicates.has(key)).slice(0, room))
+      new Set(
+        validDrafts.filter(({ key }) => !duplicates.has(key)).slice(0, capacity)
+      )
   );
 
-  function toggle(draft: Draft): void {
-    const next = new Set(chosen);
+  // The system's Back returns to the review list instead of leaving the route.
+  usePreventRemove(saving.state !== 'saved', onClose);
+
+  function toggleDraft(draft: Draft): void {
+    const next = new Set(selection);
     if (!next.delete(draft)) next.add(draft);
-    setChosen(next);
+    setSelection(next);
   }
 
   const footer = (
     <Box tw="gap-1">
       <Box tw="flex-row items-center">
         <Text role="status" variant="label" tw="flex-1">
-          {t('create.check.chosen', { part: chosen.size, total: room })}
+          {t('create.check.chosen', { part: selection.size, total: capacity })}
         </Text>
         <Button
           size="sm"
           variant="ghost"
           tw="-me-4"
           label={t('create.check.clear')}
-          onPress={() => setChosen(new Set())}
+          onPress={() => setSelection(new Set())}
         />
       </Box>
       <Button
-        label={t('create.check.saveChosen', { count: chosen.size })}
-        disabled={chosen.size === 0}
+        label={t('create.check.saveChosen', { count: selection.size })}
+        disabled={selection.size === 0}
         busy={saving.state !== 'unsaved'}
         onPress={() =>
-          void saving.save(sound.filter((draft) => chosen.has(draft)))
+          void saving.save(validDrafts.filter((draft) => selection.has(draft)))
         }
       />
     </Box>
@@ -72,18 +84,18 @@ export function KeepCards({
       scroll={false}
       header={
         <CloseBar
-          title={t('create.check.keep', { count: room })}
+          title={t('create.check.keep', { count: capacity })}
           onClose={onClose}
         />
       }
       footer={footer}
     >
       <CardList
-        data={sound}
+        data={validDrafts}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => {
-          const checked = chosen.has(item);
-          const disabled = !checked && chosen.size >= room;
+          const checked = selection.has(item);
+          const disabled = !checked && selection.size >= capacity;
           return (
             <Press
               role="checkbox"
@@ -93,13 +105,13 @@ export function KeepCards({
                 variant: disabled ? 'quiet' : 'plain',
                 className: 'flex-row items-center py-3',
               })}
-              onPress={() => toggle(item)}
+              onPress={() => toggleDraft(item)}
             >
               <CardSummary card={item.card} />
-              <Icon
-                size={24}
-                glyph={checked ? CircleCheck : Circle}
-                color={checked ? 'accent-ink' : 'edge'}
+              <CheckMark
+                role="checkbox"
+                checked={checked}
+                disabled={disabled}
               />
             </Press>
           );

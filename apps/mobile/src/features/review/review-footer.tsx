@@ -2,7 +2,6 @@ import { Box, Button, Text } from '@earnstile/ui';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FreeOffer } from './free-offer';
 import type { Drafting } from './use-drafts';
 import type { Saving } from './use-saving';
 import { WorkProgress } from './work-progress';
@@ -11,14 +10,12 @@ interface ReviewFooterProps {
   drafting: Drafting;
   flaggedCount: number;
   saving: Saving;
-  onKeepSome: () => void;
 }
 
 export function ReviewFooter({
   drafting,
   flaggedCount,
   saving,
-  onKeepSome,
 }: ReviewFooterProps): ReactNode {
   const { t } = useTranslation();
   const { drafts = [], progress, lastRemoved } = drafting;
@@ -37,13 +34,6 @@ export function ReviewFooter({
             onPress={drafting.undoRemoval}
           />
         </Box>
-      )}
-      {saving.state === 'unsaved' && drafts.length > flaggedCount && (
-        <FreeOffer
-          count={drafts.length}
-          saving={saving}
-          onKeepSome={onKeepSome}
-        />
       )}
       {flaggedCount > 0 && (
         <Text

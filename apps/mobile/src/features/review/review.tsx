@@ -6,6 +6,7 @@ import { PushedScreen } from '../../shell/pushed-screen';
 import { UnsavedPictures } from '../decks/unsaved-pictures';
 import { DraftList } from './draft-list';
 import { DraftSheet } from './draft-sheet';
+import { FreeOffer } from './free-offer';
 import { KeepCards } from './keep-cards';
 import type { ReviewAbout } from './open-review';
 import { OptionButtons } from './option-buttons';
@@ -34,11 +35,12 @@ export function Review({ about, source, tools }: ReviewProps): ReactNode {
     () => drafts.filter(({ problems }) => problems.length > 0),
     [drafts]
   );
+  const hasValidDrafts = drafts.length > flagged.length;
   const [editing, setEditing] = useState<Draft | null>(null);
   const [keeping, setKeeping] = useState(false);
 
-  // A list or a file can be read again, but the same AI cards cannot be had twice.
-  const precious = drafting.revised || about.deckSource === 'ai';
+  // Unedited text or files can be parsed again; AI output is not reproducible.
+  const needsConfirmation = drafting.revised || about.deckSource === 'ai';
 
   return (
     <UnsavedPictures value={saving.pictures}>
@@ -58,7 +60,6 @@ export function Review({ about, source, tools }: ReviewProps): ReactNode {
               drafting={drafting}
               flaggedCount={flagged.length}
               saving={saving}
-              onKeepSome={() => setKeeping(true)}
             />
           }
         >
@@ -69,12 +70,21 @@ export function Review({ about, source, tools }: ReviewProps): ReactNode {
             setAside={source.setAside}
             onEdit={setEditing}
             heading={
-              <ReviewHeading
-                saving={saving}
-                fileName={about.fileName}
-                cardCount={drafting.drafts?.length}
-                setAsideCount={source.setAside.length}
-              />
+              <>
+                <ReviewHeading
+                  saving={saving}
+                  fileName={about.fileName}
+                  cardCount={drafting.drafts?.length}
+                  setAsideCount={source.setAside.length}
+                />
+                {saving.state === 'unsaved' && hasValidDrafts && (
+                  <FreeOffer
+                    count={drafts.length}
+                    saving={saving}
+                    onKeepSome={() => setKeeping(true)}
+                  />
+                )}
+              </>
             }
             buttons={<OptionButtons source={source} drafting={drafting} />}
           />
@@ -88,7 +98,9 @@ export function Review({ about, source, tools }: ReviewProps): ReactNode {
           onClose={() => setEditing(null)}
         />
       )}
-      <DiscardGuard unsaved={precious && saving.state !== 'saved'} />
+      <DiscardGuard
+        unsaved={needsConfirmation && !keeping && saving.state !== 'saved'}
+      />
     </UnsavedPictures>
   );
 }

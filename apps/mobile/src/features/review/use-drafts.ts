@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack } from '../../shell/navigation';
 import type { Refusal } from '../create/refusal-text';
+import { getDefaultPrompt } from '../decks/card-form/default-prompt';
 import { revise, type DraftTools, type Revisions } from './revise';
 
 interface Made {
@@ -35,8 +36,8 @@ export function useDrafts(tools: DraftTools, source: ImportSource): Drafting {
   const [options, setOptions] = useState<DraftOptions>(() => ({
     ...source.defaults,
     stockPrompts: {
-      picture: t('create.check.picturePrompt'),
-      match: t('create.check.matchPrompt'),
+      picture: getDefaultPrompt(t, 'picture'),
+      match: getDefaultPrompt(t, 'match'),
     },
   }));
   const [made, setMade] = useState<Made>();

@@ -7,14 +7,17 @@ import { useFieldProblem } from './use-card-form';
 
 export function AnswerField({ mode }: { mode: CardMode }): ReactNode {
   const { t } = useTranslation();
-  const chosen = hasChoices(mode);
+  const isMultipleChoice = hasChoices(mode);
   return (
     <FormText
       name="answer"
-      multiline={chosen}
-      autoCapitalize={chosen ? 'sentences' : 'none'}
-      label={t('decks.card.answer')}
-      hint={chosen ? undefined : t('decks.card.typedHelp')}
+      tw="min-h-12"
+      multiline={isMultipleChoice}
+      autoCapitalize={isMultipleChoice ? 'sentences' : 'none'}
+      label={t(
+        isMultipleChoice ? 'decks.card.rightAnswer' : 'decks.card.answer'
+      )}
+      hint={isMultipleChoice ? undefined : t('decks.card.typedHelp')}
       error={useFieldProblem('answer')}
     />
   );

@@ -1,11 +1,9 @@
-import { Section } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { AnswerField } from './answer-field';
 import { hasChoices } from './card-values';
-import { FormText } from './form-text';
 import { ModeField } from './mode-field';
+import { OptionalFields } from './optional-fields';
 import { PairsField } from './pairs-field';
 import { PictureField, type OnPicture } from './picture-field';
 import { PromptField } from './prompt-field';
@@ -21,7 +19,6 @@ interface CardFieldsProps {
 
 /** The choice of a card's mode, and that mode's fields. */
 export function CardFields({ form, onPicture }: CardFieldsProps): ReactNode {
-  const { t } = useTranslation();
   const [mode, imageUri] = useWatch({
     control: form.control,
     name: ['mode', 'imageUri'],
@@ -37,15 +34,7 @@ export function CardFields({ form, onPicture }: CardFieldsProps): ReactNode {
       {mode === 'truefalse' && <TruthField />}
       {mode !== 'match' && mode !== 'truefalse' && <AnswerField mode={mode} />}
       {hasChoices(mode) && <WrongAnswersField />}
-      <Section title={t('decks.card.optional')}>
-        <FormText name="hint" label={t('decks.card.hint')} />
-        <FormText
-          multiline
-          name="explanation"
-          label={t('decks.card.explanation')}
-          hint={t('decks.card.explanationHelp')}
-        />
-      </Section>
+      <OptionalFields />
     </FormProvider>
   );
 }

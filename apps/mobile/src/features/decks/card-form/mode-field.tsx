@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { CardValues } from './card-values';
+import { getDefaultPrompt } from './default-prompt';
 
 const ICONS: Record<CardMode, Glyph> = {
   choice: ListChecks,
@@ -22,8 +23,19 @@ const ICONS: Record<CardMode, Glyph> = {
 
 export function ModeField(): ReactNode {
   const { t } = useTranslation();
-  const { clearErrors } = useFormContext<CardValues>();
+  const { clearErrors, getValues, setValue } = useFormContext<CardValues>();
   const { field } = useController<CardValues, 'mode'>({ name: 'mode' });
+
+  /** Also applies the default prompt of `mode`, unless the prompt is custom. */
+  function selectMode(mode: CardMode): void {
+    const prompt = getValues('prompt');
+    if (prompt === '' || prompt === getDefaultPrompt(t, field.value)) {
+      setValue('prompt', getDefaultPrompt(t, mode));
+    }
+    field.onChange(mode);
+    clearErrors();
+  }
+
   return (
     <Box
       role="radiogroup"
@@ -38,10 +50,7 @@ export function ModeField(): ReactNode {
           icon={ICONS[mode]}
           label={t(`decks.mode.${mode}`)}
           selected={mode === field.value}
-          onPress={() => {
-            field.onChange(mode);
-            clearErrors();
-          }}
+          onPress={() => selectMode(mode)}
         />
       ))}
     </Box>
