@@ -22,7 +22,7 @@ async function picturesOnCards(): Promise<string[]> {
 const SOURCES: readonly (() => string[] | Promise<string[]>)[] = [
   picturesOnCards,
   () => CONCEPTS.flatMap(({ picture }) => picture ?? []),
-  () => Object.values(COVERS),
+  () => Object.values(COVERS).map(({ picture }) => picture),
 ];
 
 async function buildPictures(): Promise<void> {

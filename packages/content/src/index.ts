@@ -6,11 +6,12 @@ import { themes } from './themes';
 
 export type { BundledDeck } from './bundled-deck';
 export {
+  getPackCover,
   loadClip,
   loadPackEntries,
   meaningLanguage,
-  packCover,
   type ClipSource,
+  type PackCover,
   type PackEntry,
 } from './packs';
 export { loadPicture } from './pictures/load-picture';

@@ -1,60 +1,74 @@
 import type { PackLanguage } from '../../src/packs/pack-languages';
 
-/** A program that reads text from its input and writes a WAV file. */
-export interface Voice {
-  program: string;
-  /** The Debian packages that hold the program and its voice. */
-  packages: string;
-  args(wavPath: string): string[];
+export interface Program {
+  command: string;
+  /** The Debian packages that provide `command` and its data. */
+  debianPackages: string;
 }
 
-const festival = (voice: string, voicePackage: string): Voice => ({
-  program: 'text2wave',
-  packages: `festival ${voicePackage}`,
-  args: (wav) => ['-eval', `(voice_${voice})`, '-o', wav],
+/** A synthesiser that reads text from stdin and writes a WAV file. */
+export interface Voice extends Program {
+  buildArgs(wavPath: string): string[];
+}
+
+const createPicoVoice = (locale: string): Voice => ({
+  command: 'pico2wave',
+  debianPackages: 'libttspico-utils',
+  buildArgs: (wavPath) => ['-l', locale, '-w', wavPath],
 });
 
-const pico = (locale: string): Voice => ({
-  program: 'pico2wave',
-  packages: 'libttspico-utils',
-  args: (wav) => ['-l', locale, '-w', wav],
+const ESPEAK_WORDS_PER_MINUTE = '135';
+
+const createEspeakVoice = (voiceName: string): Voice => ({
+  command: 'espeak-ng',
+  debianPackages: 'espeak-ng',
+  buildArgs: (wavPath) => [
+    '-v',
+    voiceName,
+    '-s',
+    ESPEAK_WORDS_PER_MINUTE,
+    '-w',
+    wavPath,
+  ],
 });
 
-const ESPEAK_WORDS_A_MINUTE = '135';
-
-const espeak = (voice: string): Voice => ({
-  program: 'espeak-ng',
-  packages: 'espeak-ng',
-  args: (wav) => ['-v', voice, '-s', ESPEAK_WORDS_A_MINUTE, '-w', wav],
-});
-
+/** Each voice must permit commercial use and be credited in NOTICE.md. */
 export const VOICES: Record<PackLanguage, Voice> = {
-  en: festival('cmu_us_slt_arctic_hts', 'festvox-us-slt-hts'),
-  es: pico('es-ES'),
-  fr: pico('fr-FR'),
-  de: pico('de-DE'),
-  it: pico('it-IT'),
+  en: createPicoVoice('en-GB'),
+  es: createPicoVoice('es-ES'),
+  fr: createPicoVoice('fr-FR'),
+  de: createPicoVoice('de-DE'),
+  it: createPicoVoice('it-IT'),
   'pt-BR': {
-    program: 'RHVoice-test',
-    packages: 'rhvoice rhvoice-brazilian-portuguese',
-    args: (wav) => ['-p', 'Letícia-F123', '-q', 'max', '-o', wav],
+    command: 'RHVoice-test',
+    debianPackages: 'rhvoice rhvoice-brazilian-portuguese',
+    buildArgs: (wavPath) => ['-p', 'Letícia-F123', '-q', 'max', '-o', wavPath],
   },
-  ru: festival('msu_ru_nsh_clunits', 'festvox-ru'),
-  'zh-Hans': espeak('cmn-latn-pinyin'),
+  ru: {
+    command: 'text2wave',
+    debianPackages: 'festival festvox-ru',
+    buildArgs: (wavPath) => [
+      '-eval',
+      '(voice_msu_ru_nsh_clunits)',
+      '-o',
+      wavPath,
+    ],
+  },
+  'zh-Hans': createEspeakVoice('cmn-latn-pinyin'),
   ja: {
-    program: 'open_jtalk',
-    packages:
+    command: 'open_jtalk',
+    debianPackages:
       'open-jtalk open-jtalk-mecab-naist-jdic hts-voice-nitech-jp-atr503-m001',
-    args: (wav) => [
+    buildArgs: (wavPath) => [
       '-x',
       '/var/lib/mecab/dic/open-jtalk/naist-jdic',
       '-m',
       '/usr/share/hts-voice/nitech-jp-atr503-m001/nitech_jp_atr503_m001.htsvoice',
       '-ow',
-      wav,
+      wavPath,
     ],
   },
-  ko: espeak('ko'),
-  hi: espeak('hi'),
-  tr: espeak('tr'),
+  ko: createEspeakVoice('ko'),
+  hi: createEspeakVoice('hi'),
+  tr: createEspeakVoice('tr'),
 };

@@ -1,22 +1,32 @@
 import { BUNDLED_PICTURE } from '@earnstile/core';
-import type { PackLanguage } from './pack-languages';
+import { parsePackLanguage, type PackLanguage } from './pack-languages';
 
-/** Not flags: a language belongs to no one country. */
-export const COVERS: Readonly<Record<string, string>> = {
-  en: 'teapot',
-  es: 'shallow-pan-of-food',
-  fr: 'croissant',
-  de: 'pretzel',
-  it: 'pizza',
-  'pt-BR': 'parrot',
-  ru: 'nesting-dolls',
-  'zh-Hans': 'red-paper-lantern',
-  ja: 'sushi',
-  ko: 'hibiscus',
-  hi: 'auto-rickshaw',
-  tr: 'nazar-amulet',
-} satisfies Record<PackLanguage, string>;
+export interface PackCover {
+  /** The name of the pack's language in that language. */
+  nativeName: string;
+  imageUri: string;
+}
 
-/** The `imageUri` of the picture that stands for a pack's language. */
-export const packCover = (language: string): string =>
-  BUNDLED_PICTURE + COVERS[language];
+/** `picture` is never a flag, because a language is not tied to one country. */
+export const COVERS: Record<
+  PackLanguage,
+  { nativeName: string; picture: string }
+> = {
+  en: { nativeName: 'English', picture: 'teapot' },
+  es: { nativeName: 'Español', picture: 'shallow-pan-of-food' },
+  fr: { nativeName: 'Français', picture: 'croissant' },
+  de: { nativeName: 'Deutsch', picture: 'pretzel' },
+  it: { nativeName: 'Italiano', picture: 'pizza' },
+  'pt-BR': { nativeName: 'Português', picture: 'parrot' },
+  ru: { nativeName: 'Русский', picture: 'nesting-dolls' },
+  'zh-Hans': { nativeName: '中文', picture: 'red-paper-lantern' },
+  ja: { nativeName: '日本語', picture: 'bento-box' },
+  ko: { nativeName: '한국어', picture: 'hibiscus' },
+  hi: { nativeName: 'हिन्दी', picture: 'auto-rickshaw' },
+  tr: { nativeName: 'Türkçe', picture: 'nazar-amulet' },
+};
+
+export function getPackCover(language: string): PackCover {
+  const { nativeName, picture } = COVERS[parsePackLanguage(language)];
+  return { nativeName, imageUri: BUNDLED_PICTURE + picture };
+}

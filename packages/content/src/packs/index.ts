@@ -3,7 +3,7 @@ import type { PackEntry } from './entries';
 import { meaningLanguage } from './meaning-language';
 import { PACK_LANGUAGES, packId } from './pack-languages';
 
-export { packCover } from './covers';
+export { getPackCover, type PackCover } from './covers';
 export type { PackEntry } from './entries';
 export { loadClip, type ClipSource } from './load-clip';
 export { meaningLanguage } from './meaning-language';

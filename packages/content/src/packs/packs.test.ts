@@ -1,10 +1,10 @@
 import { cardProblems, foldText, markTyped, type Card } from '@earnstile/core';
 import {
   bundledDecks,
+  getPackCover,
   loadBundledCards,
   loadPackEntries,
   loadPicture,
-  packCover,
 } from '..';
 import { PACK_LANGUAGES, packId } from './pack-languages';
 import { withReading } from './word';
@@ -218,11 +218,11 @@ describe('a card', () => {
   });
 });
 
-it('ships every picture that a word or a cover names', async () => {
+it('bundles the picture of every word and pack cover', async () => {
   const entries = await loadPackEntries('pack-es', 'en');
   const uris = [
     ...entries.flatMap(({ imageUri }) => imageUri ?? []),
-    ...PACK_LANGUAGES.map(packCover),
+    ...PACK_LANGUAGES.map((language) => getPackCover(language).imageUri),
   ];
   for (const uri of uris) expect(await loadPicture(uri)).toMatch(/^<svg/);
 });

@@ -11,6 +11,7 @@ const whole = cva('overflow-hidden', {
       wide: 'flex-row rounded-xl',
       slim: 'flex-row rounded-lg',
       upright: 'rounded-xl',
+      tile: 'rounded-lg',
     },
   },
 });
@@ -20,6 +21,7 @@ const body = cva('justify-center', {
       wide: 'flex-1 p-5',
       slim: 'min-h-20 flex-1 gap-0.5 px-5 py-4',
       upright: 'items-center gap-1 px-6 pb-6 pt-6',
+      tile: 'grow justify-start gap-3 p-4',
     },
   },
 });
@@ -29,6 +31,7 @@ const counterfoil = cva('justify-center', {
       wide: '-ms-0.5 w-[31%] items-center px-2 py-5',
       slim: '-ms-0.5 w-[27%] items-center p-2',
       upright: '-mt-0.5 gap-2 px-6 py-5',
+      tile: '-mt-0.5 p-4',
     },
   },
 });
@@ -36,7 +39,7 @@ const counterfoil = cva('justify-center', {
 interface TicketProps extends BoxProps {
   /** `plain` is a card's colour; on the others, ink is navy. */
   tone?: keyof typeof ticketGradients | 'plain';
-  shape?: 'wide' | 'slim' | 'upright';
+  shape?: 'wide' | 'slim' | 'upright' | 'tile';
   /** What stands beyond the perforation. */
   end: ReactNode;
 }
@@ -58,7 +61,7 @@ export function Ticket({
     ? ['left', 'right']
     : ['right', 'left'];
   const [bodyEdge, endEdge]: [TornEdge, TornEdge] =
-    shape === 'upright' ? ['bottom', 'top'] : across;
+    shape === 'upright' || shape === 'tile' ? ['bottom', 'top'] : across;
   return (
     <Box tw={whole({ shape, className })} {...props}>
       <Box tw={body({ shape })}>
