@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useInFocus } from '../settings/use-in-focus';
 import { EraseRow } from './erase-row';
 import { ExportRow } from './export-row';
 
 export function DataSection(): ReactNode {
   const { t } = useTranslation();
+  const inFocus = useInFocus();
   return (
     <Section title={t('backup.title')}>
       <Group>
@@ -15,6 +17,9 @@ export function DataSection(): ReactNode {
         <Row
           icon={ArchiveRestore}
           title={t('backup.restore.title')}
+detail={inFocus ? t('settings.inFocus') : undefined}
+disabled={inFocus}
+trailing={inFocus ? null : undefined}
           onPress={() => router.push('/settings/restore')}
         />
         <EraseRow />

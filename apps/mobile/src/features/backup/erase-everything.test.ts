@@ -1,16 +1,19 @@
 import { newProfile, startFocus } from '@earnstile/core';
-import { livedIn, PICTURE_NAME } from '../../../test/lived-in';
-import { openStore, testServices } from '../../../test/test-services';
+import { travelTo } from '../../../../../test/time-zone';
+import { createFixtureServices, PICTURE_NAME } from '../../../test/format-fixtures';
+import { openStore } from '../../../test/test-services';
 import { eraseEverything } from './erase-everything';
 
-async function device() {
-  const services = testServices();
+beforeEach(() => travelTo('UTC'));
+
+async function createDevice() {
+  const services = createFixtureServices();
   services.sharing.removeCopies = jest.fn();
-  return { services, store: await livedIn(services) };
+  return { services, store: await openStore(services) };
 }
 
 test('no key, picture or cached copy keeps anything', async () => {
-  const { store, services } = await device();
+  const { store, services } = await createDevice();
   const storedText = () => [...services.keyValue.data.values()].join();
   const personal = /french|la gare|social|example\.com/i;
   expect(storedText()).toMatch(personal);
@@ -26,7 +29,7 @@ test('no key, picture or cached copy keeps anything', async () => {
 });
 
 test('during focus nothing is deleted', async () => {
-  const { store, services } = await device();
+  const { store, services } = await createDevice();
   await store.change(({ profile }) =>
     startFocus(profile, { id: 'now', lengthMin: 25 })
   );
@@ -37,7 +40,7 @@ test('during focus nothing is deleted', async () => {
 });
 
 test('pictures that cannot be removed are reported, and the rest goes', async () => {
-  const { store, services } = await device();
+  const { store, services } = await createDevice();
   services.pictures.remove = () => Promise.reject(new Error('In use.'));
   expect(await eraseEverything(store)).toBe('files-left');
   expect(store.state.getState().decks).toEqual([]);

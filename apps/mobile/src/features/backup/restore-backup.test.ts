@@ -1,6 +1,7 @@
 import { saveCards, startFocus, type CardContent } from '@earnstile/core';
 import { readBackup } from '@earnstile/formats/backup';
-import { livedIn, PICTURE, PICTURE_NAME } from '../../../test/lived-in';
+import { travelTo } from '../../../../../test/time-zone';
+import { createFixtureServices, PICTURE, PICTURE_NAME } from '../../../test/format-fixtures';
 import {
   MemoryKeyValue,
   memoryPictures,
@@ -13,16 +14,20 @@ import type { Store } from '../../store';
 import { exportBackup } from './export-backup';
 import { restoreBackup } from './restore-backup';
 
-async function backUp(store: Store, withPictures = true) {
+beforeEach(() => travelTo('UTC'));
+
+const openFixtureStore = () => openStore(createFixtureServices());
+
+async function createBackup(store: Store, withPictures = true) {
   const share = jest.spyOn(store.services.sharing, 'shareFile');
   expect(await exportBackup(store, { withPictures })).toBe('shared');
-  const read = readBackup(share.mock.lastCall![0].bytes);
-  if (!read.ok) throw new Error(read.reason);
-  return read.backup;
+  const result = await readBackup(share.mock.lastCall![0].bytes);
+  if (!result.ok) throw new Error(`readBackup returned "${result.reason}"`);
+  return result.backup;
 }
 
-/** Pictures that fail when the keys do, leaving half a file. */
-function cuttablePictures(keyValue: MemoryKeyValue): Pictures {
+/** Pictures whose writes fail with those of `keyValue`, leaving a partial file. */
+function createInterruptiblePictures(keyValue: MemoryKeyValue): Pictures {
   const files = memoryPictures();
   const countWrite = () => keyValue.remove([]);
   return {
@@ -36,10 +41,10 @@ function cuttablePictures(keyValue: MemoryKeyValue): Pictures {
   };
 }
 
-/** Another device, on which the backup's picture name means another picture. */
-async function otherDevice(source: Store) {
+/** A second device, on which `PICTURE_NAME` holds different bytes. */
+async function createTargetDevice(source: Store) {
   const keyValue = new MemoryKeyValue();
-  const pictures = cuttablePictures(keyValue);
+  const pictures = createInterruptiblePictures(keyValue);
   const clock = new TestClock(source.services.clock.read().at);
   const services = testServices({ keyValue, pictures, clock });
   const store = await openStore(services);
@@ -59,8 +64,8 @@ async function otherDevice(source: Store) {
   return { store, services };
 }
 
-/** All that is stored, with each picture's bytes in place of its name. */
-async function contentsOf(store: Store) {
+/** All that a backup covers, with each `imageUri` replaced by its bytes. */
+async function readContents(store: Store) {
   const { pictures } = store.services;
   const files: Record<string, unknown> = {};
   for (const name of await pictures.names()) {
@@ -68,7 +73,7 @@ async function contentsOf(store: Store) {
   }
   return JSON.parse(JSON.stringify(await store.snapshot()), (key, value) => {
     if (key === 'imageUri') return files[value] ?? 'missing';
-    return key === 'focus' ? null : value;
+    return key === 'focus' || key === 'entitlement' ? null : value;
   });
 }
 
@@ -78,63 +83,63 @@ const beginFocus = (store: Store) =>
   );
 
 test('a restore gives what was exported, and removes the old pictures', async () => {
-  const source = await livedIn();
-  const { store, services } = await otherDevice(source);
-  expect(await restoreBackup(store, await backUp(source))).toBe('saved');
-  expect(await contentsOf(store)).toEqual(await contentsOf(source));
+  const source = await openFixtureStore();
+  const { store, services } = await createTargetDevice(source);
+  expect(await restoreBackup(store, await createBackup(source))).toBe('saved');
+  expect(await readContents(store)).toEqual(await readContents(source));
   expect(await services.pictures.names()).toHaveLength(1);
 });
 
-test('cut at any write, it leaves the old data or the new, and can be redone', async () => {
-  const source = await livedIn();
-  const backup = await backUp(source);
-  const restored = await contentsOf(source);
+test('interrupted at any write, it leaves the old data or the new, and can be retried', async () => {
+  const source = await openFixtureStore();
+  const backup = await createBackup(source);
+  const restored = await readContents(source);
   const outcomes: string[] = [];
 
-  for (let writes = 0, wasCut = true; wasCut; writes += 1) {
-    const { store, services } = await otherDevice(source);
+  for (let writes = 0, wasInterrupted = true; wasInterrupted; writes += 1) {
+    const { store, services } = await createTargetDevice(source);
     const { keyValue } = services;
-    const old = await contentsOf(store);
+    const old = await readContents(store);
     keyValue.cutAt = keyValue.writes + writes;
     const outcome = await restoreBackup(store, backup);
     outcomes.push(outcome);
-    wasCut = keyValue.writes === keyValue.cutAt;
+    wasInterrupted = keyValue.writes === keyValue.cutAt;
 
     keyValue.cutAt = Infinity;
     const reopened = await openStore(services);
-    expect(await contentsOf(reopened)).toEqual(
+    expect(await readContents(reopened)).toEqual(
       outcome === 'saved' ? restored : old
     );
     await restoreBackup(reopened, backup);
-    expect(await contentsOf(reopened)).toEqual(restored);
+    expect(await readContents(reopened)).toEqual(restored);
   }
   expect(outcomes.join()).toMatch(/^(failed,){10,}(saved,?){3,}$/);
 });
 
 test('a full disk is reported, and the pictures written so far go again', async () => {
-  const source = await livedIn();
+  const source = await openFixtureStore();
   const services = testServices();
   const store = await openStore(services);
   services.keyValue.cutAt = 0;
-  expect(await restoreBackup(store, await backUp(source))).toBe('failed');
+  expect(await restoreBackup(store, await createBackup(source))).toBe('failed');
   expect(store.state.getState().trouble).toBe('save');
   expect(await services.pictures.names()).toEqual([]);
 });
 
 test('during focus, exporting works and restoring does not', async () => {
-  const source = await livedIn();
+  const source = await openFixtureStore();
   await beginFocus(source);
-  const { store, services } = await otherDevice(source);
+  const { store, services } = await createTargetDevice(source);
   await beginFocus(store);
-  const before = await contentsOf(store);
-  expect(await restoreBackup(store, await backUp(source))).toBe('focus');
-  expect(await contentsOf(store)).toEqual(before);
+  const before = await readContents(store);
+  expect(await restoreBackup(store, await createBackup(source))).toBe('focus');
+  expect(await readContents(store)).toEqual(before);
   expect(await services.pictures.names()).toHaveLength(2);
 });
 
 test('a backup without pictures keeps those that its cards find here', async () => {
-  const store = await livedIn();
-  const backup = await backUp(store, false);
+  const store = await openFixtureStore();
+  const backup = await createBackup(store, false);
   expect(backup.pictures.size).toBe(0);
   await restoreBackup(store, backup);
   expect(await store.services.pictures.read(PICTURE_NAME)).toEqual(PICTURE);
@@ -143,7 +148,7 @@ test('a backup without pictures keeps those that its cards find here', async () 
 test.each([true, false])(
   'notices stay on only if this device allows them: %s',
   async (allowed) => {
-    const backup = await backUp(await livedIn());
+    const backup = await createBackup(await openFixtureStore());
     backup.snapshot.profile.settings.notices = true;
     const notifier = {
       requestPermission: async () => allowed,

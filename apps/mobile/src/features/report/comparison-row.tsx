@@ -28,7 +28,6 @@ export function ComparisonRow({
   return (
     <Box
       accessible
-      testID={testID}
       tw="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3"
     >
       <Box tw="shrink grow basis-28">
@@ -41,7 +40,7 @@ export function ComparisonRow({
         </Text>
       </Box>
       <Box tw="items-end">
-        <Text variant="lead">{current.value}</Text>
+        <Text testID={testID} variant="lead">{current.value}</Text>
         {change !== 0 && (
           <Text variant="caption" color={improved ? 'right' : 'muted'}>
             {formats.signed(change)}
