@@ -3,10 +3,18 @@ import { getFixturePaths } from '@earnstile/mobile/test/format-fixtures';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
 import { expect, test, type Phone } from './support';
-import { chooseBackup, deleteEverything, downloadBackup, exportBackup, restoreBackup } from './support/backup';
+import {
+  chooseBackup,
+  deleteEverything,
+  downloadBackup,
+  exportBackup,
+  restoreBackup,
+} from './support/backup';
 import { getButton, readStoredPictureNames } from './support/decks';
 
-const FIXTURE = new Uint8Array(readFileSync(getFixturePaths(FORMAT_VERSION).backup));
+const FIXTURE = new Uint8Array(
+  readFileSync(getFixturePaths(FORMAT_VERSION).backup)
+);
 const PICTURE_ENTRY = 'pictures/dot.png';
 
 function replaceFixtureEntry(entryName: string, text: string) {
@@ -26,8 +34,14 @@ async function startWithFixture(phone: Phone) {
 }
 
 test.describe('backup @progress', () => {
-  test('export, delete and restore end in the same state', async ({ page, phone }) => {
-    await phone.start({ generatedProfile: { dayCount: 10 }, path: '/settings' });
+  test('export, delete and restore end in the same state', async ({
+    page,
+    phone,
+  }) => {
+    await phone.start({
+      generatedProfile: { dayCount: 10 },
+      path: '/settings',
+    });
     const expected = await readStoredData(phone);
 
     const backup = await exportBackup(page);
@@ -36,12 +50,17 @@ test.describe('backup @progress', () => {
     await restoreBackup(page, backup);
 
     expect(await readStoredData(phone)).toEqual(expected);
-    await expect(page.getByTestId('wallet-minutes')).toHaveText(`${expected.profile.wallet}`);
+    await expect(page.getByTestId('wallet-minutes')).toHaveText(
+      `${expected.profile.wallet}`
+    );
     await phone.openApp('Clips');
     await expect(page.getByText('What are you here for?')).toBeVisible();
   });
 
-  test('a picture survives export, delete and restore', async ({ page, phone }) => {
+  test('a picture survives export, delete and restore', async ({
+    page,
+    phone,
+  }) => {
     await startWithFixture(phone);
     const backup = await exportBackup(page);
     await deleteEverything(page);
@@ -50,13 +69,20 @@ test.describe('backup @progress', () => {
     await restoreBackup(page, backup);
 
     expect(await readStoredPictureNames(page)).toEqual(['dot.png']);
-    expect(unzipSync(backup)[PICTURE_ENTRY]).toEqual(unzipSync(FIXTURE)[PICTURE_ENTRY]);
+    expect(unzipSync(backup)[PICTURE_ENTRY]).toEqual(
+      unzipSync(FIXTURE)[PICTURE_ENTRY]
+    );
   });
 
-  test('a backup made with Pro carries no entitlement', async ({ page, phone }) => {
+  test('a backup made with Pro carries no entitlement', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ pro: true, path: '/settings' });
     const backup = await exportBackup(page);
-    const entryTexts = Object.values(unzipSync(backup)).map((entry) => strFromU8(entry));
+    const entryTexts = Object.values(unzipSync(backup)).map((entry) =>
+      strFromU8(entry)
+    );
     expect(entryTexts.join()).not.toMatch(/entitlement|token/);
 
     await phone.start({ path: '/settings' });
@@ -65,24 +91,35 @@ test.describe('backup @progress', () => {
     await expect(page.getByRole('button', { name: 'Free plan' })).toBeVisible();
   });
 
-  test('the preview compares the file with the device and changes nothing', async ({ page, phone }) => {
+  test('the preview compares the file with the device and changes nothing', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ wallet: 7, path: '/settings/restore' });
     const expected = await readStoredData(phone);
 
     await chooseBackup(page, FIXTURE);
-    await expect(page.getByRole('row', { name: 'Locks: 1 now, 3 in the backup' })).toBeVisible();
+    await expect(
+      page.getByRole('row', { name: 'Locks: 1 now, 3 in the backup' })
+    ).toBeVisible();
     await getButton(page, 'Cancel').click();
 
     expect(await readStoredData(phone)).toEqual(expected);
   });
 
-  test('an invalid file is refused with its cause, and the data is untouched', async ({ page, phone }) => {
+  test('an invalid file is refused with its cause, and the data is untouched', async ({
+    page,
+    phone,
+  }) => {
     const newerIndex = JSON.stringify({ format: FORMAT_VERSION + 1 });
     const filesByCause = {
       'not an Earnstile backup': strToU8('prompt,answer\ncat,chat'),
       'is incomplete': FIXTURE.slice(0, -100),
       'is damaged': replaceFixtureEntry('collections/locks.json', '[]'),
-      'from a newer Earnstile': replaceFixtureEntry('earnstile-backup.json', newerIndex),
+      'from a newer Earnstile': replaceFixtureEntry(
+        'earnstile-backup.json',
+        newerIndex
+      ),
     };
     await phone.start({ wallet: 7, path: '/settings/restore' });
     const expected = await readStoredData(phone);
@@ -95,7 +132,10 @@ test.describe('backup @progress', () => {
     expect(await readStoredData(phone)).toEqual(expected);
   });
 
-  test('a restore onto full storage fails visibly and keeps the old data', async ({ page, phone }) => {
+  test('a restore onto full storage fails visibly and keeps the old data', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ wallet: 7, path: '/settings/restore' });
     const expected = await readStoredData(phone);
     await chooseBackup(page, FIXTURE);
@@ -107,15 +147,24 @@ test.describe('backup @progress', () => {
     expect(await readStoredData(phone)).toEqual(expected);
   });
 
-  test('a restore and a delete wait for focus to end, but an export does not', async ({ page, phone }) => {
+  test('a restore and a delete wait for focus to end, but an export does not', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ path: '/focus' });
     await page.getByRole('button', { name: 'Start focus' }).click();
     await expect(getButton(page, 'End early')).toBeVisible();
     await phone.openLink('/settings');
 
-    expect(unzipSync(await exportBackup(page))).toHaveProperty(['profile.json']);
-    await expect(page.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
-    await expect(page.getByRole('button', { name: 'Restore a backup' })).toBeDisabled();
+    expect(unzipSync(await exportBackup(page))).toHaveProperty([
+      'profile.json',
+    ]);
+    await expect(
+      page.getByRole('button', { name: 'Delete everything' })
+    ).toBeDisabled();
+    await expect(
+      page.getByRole('button', { name: 'Restore a backup' })
+    ).toBeDisabled();
 
     await phone.passTime({ minutes: 25 });
     await expect(getButton(page, 'Delete everything')).toBeEnabled();
@@ -123,7 +172,10 @@ test.describe('backup @progress', () => {
 });
 
 test.describe('delete everything @progress', () => {
-  test("clears the keys, the notices and the Blocker's plan", async ({ page, phone }) => {
+  test("clears the keys, the notices and the Blocker's plan", async ({
+    page,
+    phone,
+  }) => {
     const personalText = /Cell biology|Social|news\.example\.com/;
     const getScheduledNotices = async () => (await phone.notices()).scheduled;
     await phone.start({ generatedProfile: { dayCount: 3 }, path: '/settings' });
@@ -139,12 +191,17 @@ test.describe('delete everything @progress', () => {
     await expect(phone.app('Clips')).toBeVisible();
   });
 
-  test('offers a backup first, and Cancel deletes nothing', async ({ page, phone }) => {
+  test('offers a backup first, and Cancel deletes nothing', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ wallet: 7, path: '/settings' });
     const expected = await readStoredData(phone);
     await getButton(page, 'Delete everything').click();
 
-    const backup = await downloadBackup(page.getByRole('button', { name: 'Export a backup first' }));
+    const backup = await downloadBackup(
+      page.getByRole('button', { name: 'Export a backup first' })
+    );
     await getButton(page, 'Cancel').click();
 
     expect(unzipSync(backup)).toHaveProperty(['collections/ledger.json']);

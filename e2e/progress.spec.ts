@@ -25,7 +25,10 @@ async function playRound(phone: Phone, { missFirstCard = false } = {}) {
 }
 
 test.describe('progress @progress', () => {
-  test('three days give the same figures in the ledger, stats, report and widgets', async ({ page, phone }) => {
+  test('three days give the same figures in the ledger, stats, report and widgets', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ at: '2027-01-11T12:00', locks: [SHORT_ROUND_LOCK] });
 
     await test.step('Monday: a clean round (3 + 2) and a ticket (-5)', async () => {
@@ -55,18 +58,37 @@ test.describe('progress @progress', () => {
     await test.step('ledger', async () => {
       await phone.openLink('/wallet');
       await expect(page.getByTestId('wallet-minutes')).toHaveText('7');
-      await expect(page.getByTestId('ledger-minutes')).toHaveText(['+2', '+3', '+2', '−5', '+2', '+3']);
+      await expect(page.getByTestId('ledger-minutes')).toHaveText([
+        '+2',
+        '+3',
+        '+2',
+        '−5',
+        '+2',
+        '+3',
+      ]);
     });
     await test.step('stats', async () => {
       await phone.openLink('/stats');
       await expect(page.getByTestId('stats-earned')).toHaveText('12');
-      await expect(page.getByTestId('minutes-card')).toContainText('Right answers 8Clean bonus 4');
-      await expect(page.getByTestId('stats-spent')).toHaveText('5Minutes spent');
-      await expect(page.getByTestId('stats-clean')).toHaveText('2 of 3Clean rounds · 67%');
-      await expect(page.getByTestId('stats-walkAways')).toHaveText('1Times walked away');
-      await expect(page.getByTestId('stats-focus')).toHaveText('25 minFocus time');
+      await expect(page.getByTestId('minutes-card')).toContainText(
+        'Right answers 8Clean bonus 4'
+      );
+      await expect(page.getByTestId('stats-spent')).toHaveText(
+        '5Minutes spent'
+      );
+      await expect(page.getByTestId('stats-clean')).toHaveText(
+        '2 of 3Clean rounds · 67%'
+      );
+      await expect(page.getByTestId('stats-walkAways')).toHaveText(
+        '1Times walked away'
+      );
+      await expect(page.getByTestId('stats-focus')).toHaveText(
+        '25 minFocus time'
+      );
       await expect(page.getByTestId('stats-streak')).toHaveText('2 days');
-      await expect(page.getByRole('img', { name: /Tuesday,? 12 January: Forgiven/ })).toBeVisible();
+      await expect(
+        page.getByRole('img', { name: /Tuesday,? 12 January: Forgiven/ })
+      ).toBeVisible();
     });
     await test.step('report', async () => {
       await page.getByRole('button', { name: 'Weekly report' }).click();
@@ -79,8 +101,12 @@ test.describe('progress @progress', () => {
     });
     await test.step('widgets', async () => {
       await phone.goHome();
-      await expect(page.getByTestId('widget-wallet').getByText('7', { exact: true })).toBeVisible();
-      await expect(page.getByTestId('widget-streak').getByText('2', { exact: true })).toBeVisible();
+      await expect(
+        page.getByTestId('widget-wallet').getByText('7', { exact: true })
+      ).toBeVisible();
+      await expect(
+        page.getByTestId('widget-streak').getByText('2', { exact: true })
+      ).toBeVisible();
     });
   });
 
@@ -91,7 +117,10 @@ test.describe('progress @progress', () => {
     await expect(new Player(page).round).toBeVisible();
   });
 
-  test('each bar is labelled and opens the figures of its day', async ({ page, phone }) => {
+  test('each bar is labelled and opens the figures of its day', async ({
+    page,
+    phone,
+  }) => {
     const days = [
       createDay('2027-01-10', { focusMinutes: 90 }),
       createDay('2027-01-11', { earned: 5, bonus: 3, spent: 4 }),
@@ -102,16 +131,24 @@ test.describe('progress @progress', () => {
     await page.getByRole('img', { name: /Monday,? 11 January: 8 min/ }).click();
     await expect(page.getByTestId('day-panel')).toContainText('Minutes spent4');
     await getButton(page, 'Previous day').click();
-    await expect(page.getByTestId('day-panel')).toContainText('Focus time1 h 30 min');
+    await expect(page.getByTestId('day-panel')).toContainText(
+      'Focus time1 h 30 min'
+    );
   });
 
-  test('without Pro, a longer period opens the paywall', async ({ page, phone }) => {
+  test('without Pro, a longer period opens the paywall', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ path: '/stats' });
     await page.getByRole('radio', { name: '30 days' }).click();
     await expect(page).toHaveURL(/\/pro\b/);
   });
 
-  test('30 and 90 days are available until Pro lapses', async ({ page, phone }) => {
+  test('30 and 90 days are available until Pro lapses', async ({
+    page,
+    phone,
+  }) => {
     const days = [
       createDay('2026-10-15', { earned: 800, answers: 800 }),
       createDay('2026-10-16', { earned: 40, answers: 70 }),
@@ -132,7 +169,10 @@ test.describe('progress @progress', () => {
     await expect(page.getByTestId('stats-accuracy')).toBeHidden();
   });
 
-  test('a missed card is listed as hard, and "Study these" deals it', async ({ page, phone }) => {
+  test('a missed card is listed as hard, and "Study these" deals it', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({
       pro: true,
       decks: [{ cards: 20 }],
@@ -144,12 +184,17 @@ test.describe('progress @progress', () => {
     await phone.openEarnstile();
 
     await expect(page.getByTestId('mastery')).toContainText('Learning 3New 17');
-    await expect(page.getByTestId('hardest-cards')).toContainText(missedCard.prompt);
+    await expect(page.getByTestId('hardest-cards')).toContainText(
+      missedCard.prompt
+    );
     await getButton(page, 'Study these').click();
     expect(await new Player(page).finishRound()).toContainEqual(missedCard);
   });
 
-  test('a week with a round is announced on Monday, and the report opens on it', async ({ page, phone }) => {
+  test('a week with a round is announced on Monday, and the report opens on it', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ at: '2027-01-17T12:00', locks: [SHORT_ROUND_LOCK] });
     expect((await phone.notices()).scheduled).toEqual([]);
     await playRound(phone);
@@ -157,21 +202,28 @@ test.describe('progress @progress', () => {
 
     await phone.passTime({ hours: 21 });
 
-    await expect.poll(async () => (await phone.notices()).delivered).toMatchObject([
-      { id: 'weekly-report', at: Date.parse('2027-01-18T09:00+01:00') },
-    ]);
+    await expect
+      .poll(async () => (await phone.notices()).delivered)
+      .toMatchObject([
+        { id: 'weekly-report', at: Date.parse('2027-01-18T09:00+01:00') },
+      ]);
     await phone.openLink('/report');
     await expect(page.getByRole('radio', { name: 'Last week' })).toBeChecked();
     await expect(page.getByTestId('report-minutes')).toHaveText('5');
   });
 
-  test('an unfinished week is compared with the same days of the last', async ({ page, phone }) => {
+  test('an unfinished week is compared with the same days of the last', async ({
+    page,
+    phone,
+  }) => {
     const days = [
       createDay('2027-01-05', { earned: 10 }),
       createDay('2027-01-09', { earned: 50 }),
       createDay('2027-01-12', { earned: 14 }),
     ];
     await phone.start({ collections: { days }, path: '/report' });
-    await expect(page.getByTestId('week-ticket')).toContainText('4 min ahead of last week');
+    await expect(page.getByTestId('week-ticket')).toContainText(
+      '4 min ahead of last week'
+    );
   });
 });

@@ -15,17 +15,31 @@ async function switchOff(page: Page, name: string) {
 }
 
 test.describe('settings @progress', () => {
-  test('every switch keeps its value across a restart', async ({ page, phone }) => {
-    const names = ['Haptics', 'Sound', 'Notifications', 'Skip options', 'Website locks'];
+  test('every switch keeps its value across a restart', async ({
+    page,
+    phone,
+  }) => {
+    const names = [
+      'Haptics',
+      'Sound',
+      'Notifications',
+      'Skip options',
+      'Website locks',
+    ];
     await phone.start({ path: '/settings' });
     for (const name of names) await switchOff(page, name);
 
     await phone.kill();
 
-    await expect(page.getByRole('switch', { checked: false })).toHaveCount(names.length);
+    await expect(page.getByRole('switch', { checked: false })).toHaveCount(
+      names.length
+    );
   });
 
-  test('the dark appearance applies at once and after a restart', async ({ page, phone }) => {
+  test('the dark appearance applies at once and after a restart', async ({
+    page,
+    phone,
+  }) => {
     const title = page.getByRole('heading', { name: 'Settings' });
     await phone.start({ path: '/settings' });
     await expect(title).not.toHaveCSS('color', DARK_INK);
@@ -36,17 +50,25 @@ test.describe('settings @progress', () => {
     await expect(title).toHaveCSS('color', DARK_INK);
   });
 
-  test('the chosen language applies after a restart', async ({ page, phone }) => {
+  test('the chosen language applies after a restart', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ path: '/settings/language' });
     await page.getByRole('radio', { name: 'Deutsch' }).click();
     await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
 
     await phone.openLink('/');
 
-    await expect(phone.app('Earnstile').getByText('Mittwoch, 13. Januar')).toBeVisible();
+    await expect(
+      phone.app('Earnstile').getByText('Mittwoch, 13. Januar')
+    ).toBeVisible();
   });
 
-  test('with haptics off, the device no longer vibrates', async ({ page, phone }) => {
+  test('with haptics off, the device no longer vibrates', async ({
+    page,
+    phone,
+  }) => {
     let vibrationCount = 0;
     await page.exposeFunction('recordVibration', () => (vibrationCount += 1));
     await page.addInitScript('navigator.vibrate = () => !!recordVibration()');
@@ -63,8 +85,14 @@ test.describe('settings @progress', () => {
     expect(vibrationCount).toBe(1);
   });
 
-  test('with website locks off, a locked site opens', async ({ page, phone }) => {
-    await phone.start({ locks: [{ sites: ['example.com'] }], path: '/settings' });
+  test('with website locks off, a locked site opens', async ({
+    page,
+    phone,
+  }) => {
+    await phone.start({
+      locks: [{ sites: ['example.com'] }],
+      path: '/settings',
+    });
     await phone.visit('example.com');
     await getButton(page, 'Nothing, leave').click();
     await phone.openEarnstile();
@@ -75,7 +103,10 @@ test.describe('settings @progress', () => {
     await expect(phone.webPage).toBeVisible();
   });
 
-  test('with skip options off, the gate offers no emergency pass', async ({ page, phone }) => {
+  test('with skip options off, the gate offers no emergency pass', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ path: '/settings' });
     await switchOff(page, 'Skip options');
 
@@ -86,7 +117,10 @@ test.describe('settings @progress', () => {
     await expect(page.getByText('Hold for emergency pass')).toBeHidden();
   });
 
-  test('website locks cannot be switched off during focus', async ({ page, phone }) => {
+  test('website locks cannot be switched off during focus', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ path: '/focus' });
     await page.getByRole('button', { name: 'Start focus' }).click();
     await expect(getButton(page, 'End early')).toBeVisible();
@@ -94,10 +128,15 @@ test.describe('settings @progress', () => {
     await phone.openLink('/settings');
 
     await expect(getSwitch(page, 'Website locks')).toBeDisabled();
-    await expect(getSwitch(page, 'Website locks')).toContainText('until focus ends');
+    await expect(getSwitch(page, 'Website locks')).toContainText(
+      'until focus ends'
+    );
   });
 
-  test('switching notifications off cancels the scheduled notice', async ({ page, phone }) => {
+  test('switching notifications off cancels the scheduled notice', async ({
+    page,
+    phone,
+  }) => {
     const getScheduledNotices = async () => (await phone.notices()).scheduled;
     await phone.start({ generatedProfile: { dayCount: 2 }, path: '/settings' });
     await expect.poll(getScheduledNotices).toHaveLength(1);
@@ -107,17 +146,25 @@ test.describe('settings @progress', () => {
     await expect.poll(getScheduledNotices).toEqual([]);
   });
 
-  test('notifications stay off when the system denies the permission', async ({ page, phone }) => {
+  test('notifications stay off when the system denies the permission', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ settings: { notices: false }, path: '/settings' });
     await phone.setNoticesGranted(false);
 
     await getSwitch(page, 'Notifications').click();
 
-    await expect(page.getByText('Allow notifications for Earnstile')).toBeVisible();
+    await expect(
+      page.getByText('Allow notifications for Earnstile')
+    ).toBeVisible();
     await expect(getSwitch(page, 'Notifications')).not.toBeChecked();
   });
 
-  test('the permission row follows the status of the Blocker', async ({ page, phone }) => {
+  test('the permission row follows the status of the Blocker', async ({
+    page,
+    phone,
+  }) => {
     await phone.start({ path: '/settings' });
     await expect(phone.app('Earnstile').getByText('Allowed')).toBeVisible();
 

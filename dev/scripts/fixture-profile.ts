@@ -1,13 +1,33 @@
-import { DUEL_CARDS, HOUR, saveCards, startFocus, takePass, type CardContent, type Duel } from '@earnstile/core';
-import { openRound, saveAnswer } from '@earnstile/mobile/src/features/round/open-round';
+import {
+  DUEL_CARDS,
+  HOUR,
+  saveCards,
+  startFocus,
+  takePass,
+  type CardContent,
+  type Duel,
+} from '@earnstile/core';
+import {
+  openRound,
+  saveAnswer,
+} from '@earnstile/mobile/src/features/round/open-round';
 import { saveSettings } from '@earnstile/mobile/src/features/settings/actions';
 import type { Store } from '@earnstile/mobile/src/store';
-import { FIXTURE_TIME, PICTURE, PICTURE_NAME } from '@earnstile/mobile/test/format-fixtures';
+import {
+  FIXTURE_TIME,
+  PICTURE,
+  PICTURE_NAME,
+} from '@earnstile/mobile/test/format-fixtures';
 import type { TestClock } from '@earnstile/mobile/test/test-services';
 import { generateProfile } from '../profiles/generate-profile';
 import { APP_IDS } from '../stand-ins/app-ids';
 
-const DECK = { id: 'six-modes', title: 'Français', language: 'fr', source: 'own' } as const;
+const DECK = {
+  id: 'six-modes',
+  title: 'Français',
+  language: 'fr',
+  source: 'own',
+} as const;
 
 const CARDS: CardContent[] = [
   { mode: 'typed', prompt: 'the station', answer: 'la gare', hint: 'f.' },
@@ -69,17 +89,34 @@ async function answerTwoCards(store: Store): Promise<void> {
 }
 
 /** A short generated history, plus each kind of record that it does not have. */
-export async function saveFixtureProfile(store: Store, clock: TestClock): Promise<void> {
+export async function saveFixtureProfile(
+  store: Store,
+  clock: TestClock
+): Promise<void> {
   clock.at = FIXTURE_TIME - HOUR;
-  const history = await generateProfile({ now: clock.at, dayCount: 3, roundsPerDay: 2 });
+  const history = await generateProfile({
+    now: clock.at,
+    dayCount: 3,
+    roundsPerDay: 2,
+  });
   assertSaved(await store.replaceAll(() => history));
 
   await store.services.pictures.write(PICTURE_NAME, PICTURE);
-  assertSaved(await store.change((state) => saveCards(state, DECK, CARDS, store.newId)));
+  assertSaved(
+    await store.change((state) => saveCards(state, DECK, CARDS, store.newId))
+  );
   assertSaved(await store.change(() => ({ append: { duels: [DUEL] } })));
   assertSaved(await saveSettings(store, { appearance: 'dark' }));
-  assertSaved(await store.change((state) => takePass(state, { type: 'app', value: APP_IDS.Clips })));
-  assertSaved(await store.change(({ profile }) => startFocus(profile, { id: 'focus', lengthMin: 25 })));
+  assertSaved(
+    await store.change((state) =>
+      takePass(state, { type: 'app', value: APP_IDS.Clips })
+    )
+  );
+  assertSaved(
+    await store.change(({ profile }) =>
+      startFocus(profile, { id: 'focus', lengthMin: 25 })
+    )
+  );
 
   clock.at = FIXTURE_TIME;
   await answerTwoCards(store);

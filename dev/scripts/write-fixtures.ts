@@ -4,7 +4,10 @@
  */
 import { FORMAT_VERSION } from '@earnstile/core';
 import { writeBackup } from '@earnstile/formats/backup';
-import { extractFacts, getFixturePaths } from '@earnstile/mobile/test/format-fixtures';
+import {
+  extractFacts,
+  getFixturePaths,
+} from '@earnstile/mobile/test/format-fixtures';
 import { openStore, testServices } from '@earnstile/mobile/test/test-services';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';

@@ -13,7 +13,9 @@ export async function downloadBackup(trigger: Locator): Promise<Uint8Array> {
 
 /** Requires the Settings tab to be open. */
 export function exportBackup(page: Page): Promise<Uint8Array> {
-  return downloadBackup(page.getByRole('button', { name: 'Export everything' }));
+  return downloadBackup(
+    page.getByRole('button', { name: 'Export everything' })
+  );
 }
 
 /** Requires the restore screen to be open. */
@@ -25,11 +27,16 @@ export function chooseBackup(page: Page, content: Uint8Array): Promise<void> {
 }
 
 /** Requires the Settings tab or the first welcome screen to be open. */
-export async function restoreBackup(page: Page, content: Uint8Array): Promise<void> {
+export async function restoreBackup(
+  page: Page,
+  content: Uint8Array
+): Promise<void> {
   await getButton(page, 'Restore a backup').click();
   await chooseBackup(page, content);
   await getButton(page, 'Replace my data').click();
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expect(
+    page.getByRole('tab', { name: 'Home', selected: true })
+  ).toBeVisible();
 }
 
 /** Requires the Settings tab to be open. */

@@ -1,7 +1,17 @@
-import { FORMAT_VERSION, progressByDeck, reviewsByCard, type Snapshot } from '@earnstile/core';
+import {
+  FORMAT_VERSION,
+  progressByDeck,
+  reviewsByCard,
+  type Snapshot,
+} from '@earnstile/core';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { MemoryKeyValue, memoryPictures, TestClock, testServices } from './test-services';
+import {
+  MemoryKeyValue,
+  memoryPictures,
+  TestClock,
+  testServices,
+} from './test-services';
 
 /** The clock reading at which the fixtures are written, in the UTC zone. */
 export const FIXTURE_TIME = Date.parse('2027-01-09T18:00Z');
@@ -27,7 +37,9 @@ export function getFixturePaths(format: number) {
 
 /** Services whose storage holds the fixture of `format`, with its picture. */
 export function createFixtureServices(format = FORMAT_VERSION) {
-  const storedKeys = JSON.parse(readFileSync(getFixturePaths(format).keys, 'utf8'));
+  const storedKeys = JSON.parse(
+    readFileSync(getFixturePaths(format).keys, 'utf8')
+  );
   return testServices({
     clock: new TestClock(FIXTURE_TIME),
     keyValue: new MemoryKeyValue(new Map(Object.entries(storedKeys))),

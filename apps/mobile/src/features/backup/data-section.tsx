@@ -17,9 +17,9 @@ export function DataSection(): ReactNode {
         <Row
           icon={ArchiveRestore}
           title={t('backup.restore.title')}
-detail={inFocus ? t('settings.inFocus') : undefined}
-disabled={inFocus}
-trailing={inFocus ? null : undefined}
+          detail={inFocus ? t('settings.inFocus') : undefined}
+          disabled={inFocus}
+          trailing={inFocus ? null : undefined}
           onPress={() => router.push('/settings/restore')}
         />
         <EraseRow />

@@ -1,6 +1,9 @@
 import { newProfile, startFocus } from '@earnstile/core';
 import { travelTo } from '../../../../../test/time-zone';
-import { createFixtureServices, PICTURE_NAME } from '../../../test/format-fixtures';
+import {
+  createFixtureServices,
+  PICTURE_NAME,
+} from '../../../test/format-fixtures';
 import { openStore } from '../../../test/test-services';
 import { eraseEverything } from './erase-everything';
 

@@ -2,8 +2,19 @@ import { FORMAT_VERSION } from '@earnstile/core';
 import { readBackup } from '@earnstile/formats/backup';
 import { readFileSync } from 'node:fs';
 import { travelTo } from '../../../../../test/time-zone';
-import { createFixtureServices, extractFacts, FIXTURE_TIME, getFixturePaths, PICTURE, PICTURE_NAME } from '../../../test/format-fixtures';
-import { openStore, TestClock, testServices } from '../../../test/test-services';
+import {
+  createFixtureServices,
+  extractFacts,
+  FIXTURE_TIME,
+  getFixturePaths,
+  PICTURE,
+  PICTURE_NAME,
+} from '../../../test/format-fixtures';
+import {
+  openStore,
+  TestClock,
+  testServices,
+} from '../../../test/test-services';
 import { restoreBackup } from './restore-backup';
 
 const FORMATS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1);

@@ -1,7 +1,11 @@
 import { saveCards, startFocus, type CardContent } from '@earnstile/core';
 import { readBackup } from '@earnstile/formats/backup';
 import { travelTo } from '../../../../../test/time-zone';
-import { createFixtureServices, PICTURE, PICTURE_NAME } from '../../../test/format-fixtures';
+import {
+  createFixtureServices,
+  PICTURE,
+  PICTURE_NAME,
+} from '../../../test/format-fixtures';
 import {
   MemoryKeyValue,
   memoryPictures,

@@ -26,10 +26,7 @@ export function ComparisonRow({
   const change = current.amount - baseline.amount;
   const improved = better === 'more' ? change > 0 : change < 0;
   return (
-    <Box
-      accessible
-      tw="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3"
-    >
+    <Box accessible tw="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3">
       <Box tw="shrink grow basis-28">
         <Text variant="strong">{current.label}</Text>
         <Text variant="detail" color="muted">
@@ -40,7 +37,9 @@ export function ComparisonRow({
         </Text>
       </Box>
       <Box tw="items-end">
-        <Text testID={testID} variant="lead">{current.value}</Text>
+        <Text testID={testID} variant="lead">
+          {current.value}
+        </Text>
         {change !== 0 && (
           <Text variant="caption" color={improved ? 'right' : 'muted'}>
             {formats.signed(change)}
