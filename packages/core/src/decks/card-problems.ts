@@ -14,11 +14,13 @@ export const MAX_CARD_LENGTH = 50_000;
 
 const isBlank = (text: string): boolean => text.trim() === '';
 
-/** Everything that is written on a card. */
-function textsOf(card: CardContent): string[] {
-  const { prompt, answer, hint = '', explanation = '', choices = [] } = card;
-  const pairs = card.pairs?.flatMap(({ left, right }) => [left, right]) ?? [];
-  return [prompt, answer, hint, explanation, ...choices, ...pairs];
+/** The total length of the card's text fields. */
+function countCharacters(card: CardContent): number {
+  const { prompt, answer, hint = '', explanation = '', choices, pairs } = card;
+  let count = prompt.length + answer.length + hint.length + explanation.length;
+  choices?.forEach((choice) => (count += choice.length));
+  pairs?.forEach(({ left, right }) => (count += left.length + right.length));
+  return count;
 }
 
 /** What keeps a card from being saved, wherever it came from. */
@@ -42,7 +44,6 @@ export function cardProblems(card: CardContent): CardProblem[] {
     problems.push('not-true-or-false');
   }
 
-  const length = textsOf(card).reduce((sum, text) => sum + text.length, 0);
-  if (length > MAX_CARD_LENGTH) problems.push('too-long');
+  if (countCharacters(card) > MAX_CARD_LENGTH) problems.push('too-long');
   return problems;
 }

@@ -2,6 +2,7 @@ import { GAP } from '@earnstile/core';
 import type { FoundCard } from '../drafts/types';
 import { MAX_FILE_BYTES } from '../limits';
 import { Refused } from '../outcome';
+import { checkTagCount } from './tag-limit';
 
 interface Gap {
   numbers: number[];
@@ -29,6 +30,7 @@ function close(gap: Gap): Gap {
 
 /** A gap that is never closed is just its words. */
 function parse(text: string): { parts: Part[]; numbers: Set<number> } {
+  checkTagCount(text, '{{');
   const root: Gap = { numbers: [], parts: [] };
   const open: Gap[] = [];
   const numbers = new Set<number>();

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { checkTagCount } from './tag-limit';
 
 /** One side of an Anki card, without its markup. */
 export interface Side {
@@ -110,6 +111,7 @@ export function readSide(html: string): Side {
   if (!NEEDS_WORK.test(html)) {
     return { text: html.trim(), pictures: NO_PICTURES, hasSound: false };
   }
+  checkTagCount(html, '<');
   const silent = html.includes('[') ? html.replace(SOUND, '') : html;
   [text, pictures, hasPlayer, open, pending] = ['', [], false, [], ''];
   parser.parseComplete(

@@ -9,7 +9,7 @@ const MAX_GAP_LENGTH = 60;
  * or a sentence in a script that has no spaces.
  */
 const HARD_TO_TYPE =
-  /[\n\\、，。→]|, |(?: [^ ]+){4}|[\u3040-\u30FF\u4E00-\u9FFF]{11}/;
+  /[\n\\、，。→]|,\s|(?:\s\S+){4}|[\u3040-\u30FF\u4E00-\u9FFF]{11}/;
 const TRUE_OR_FALSE = /^(?:true|false)$/i;
 /** Tells a claim from the word "wahr" in a vocabulary list. */
 const STATEMENT = /\s\S+\s|[.?。？=<>]/;
@@ -38,7 +38,8 @@ export function finishCard(
   { swap, ask, stockPrompts }: DraftOptions
 ): CardContent {
   const mode = found.mode ?? suitedMode(found);
-  const card = { ...found, mode };
+  // Several times faster in V8 than a spread followed by a new property.
+  const card: CardContent = Object.assign({}, found, { mode });
 
   if (mode === 'picture' || mode === 'match') {
     card.prompt ||= stockPrompts?.[mode] ?? '';

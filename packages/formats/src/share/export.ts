@@ -1,5 +1,5 @@
 import { strToU8, zipSync, type Zippable } from 'fflate';
-import { MAX_CARDS, MAX_FILE_BYTES } from '../limits';
+import { MAX_CARDS, MAX_DECK_JSON_BYTES, MAX_FILE_BYTES } from '../limits';
 import type { Outcome } from '../outcome';
 import { isBundledPicture, PictureSet, withKnownPicture } from '../pictures';
 import { csvText } from './write-csv';
@@ -58,7 +58,11 @@ export async function writeDeckFile(
       withKnownPicture(contentOf(card), pictures.nameFor)
     ),
   });
-  const entries: Zippable = { [DECK_ENTRY]: strToU8(json) };
+  const jsonBytes = strToU8(json);
+  if (jsonBytes.length > MAX_DECK_JSON_BYTES) {
+    return { ok: false, reason: 'too-big' };
+  }
+  const entries: Zippable = { [DECK_ENTRY]: jsonBytes };
   for (const [name, picture] of pictures.files) {
     entries[pictureEntry(name)] = [picture, { level: 0 }];
   }

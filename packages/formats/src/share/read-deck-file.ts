@@ -3,6 +3,7 @@ import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 import { sourceFromEntries } from '../drafts/source';
 import type { ImportSource } from '../drafts/types';
+import { MAX_DECK_JSON_BYTES } from '../limits';
 import { Refused } from '../outcome';
 import { PictureSet, withKnownPicture } from '../pictures';
 import type { Archive } from '../unpack/archive';
@@ -16,9 +17,11 @@ export async function readDeckFile(
   archive: Archive,
   pacer: Pacer
 ): Promise<ImportSource> {
-  const json: unknown = JSON.parse(
-    strFromU8(await archive.read(DECK_ENTRY, 0.3))
-  );
+  const jsonBytes = await archive.read(DECK_ENTRY, 0.3);
+  if (jsonBytes.length > MAX_DECK_JSON_BYTES) {
+    throw new Refused('unpacks-too-big');
+  }
+  const json: unknown = JSON.parse(strFromU8(jsonBytes));
   if (formatSchema.parse(json).format > DECK_FILE_FORMAT) {
     throw new Refused('newer-version');
   }
@@ -27,10 +30,10 @@ export async function readDeckFile(
   await pacer.each(unchecked, 0.7, (card) => cards.push(contentOf(card)));
 
   const pictures = new PictureSet();
-  const wanted = cards.flatMap(({ imageUri }) =>
+  const pictureEntries = cards.flatMap(({ imageUri }) =>
     imageUri ? [pictureEntry(imageUri)] : []
   );
-  for (const [entry, bytes] of await archive.readAll(wanted, 1)) {
+  for (const [entry, bytes] of await archive.readAll(pictureEntries, 1)) {
     pictures.add(entry, bytes);
   }
   const entries = cards.map((card, index) => ({

@@ -64,16 +64,20 @@ function applyMode(card: FoundCard, name: string): void {
   }
 }
 
-/** An item whose keys are all unlike the others' gives its own first two. */
-function sidesIn(cells: Cells, layout: Layout): string[] {
-  const has = (at: number): boolean => cells[at] !== undefined;
-  return layout.prompt.some(has) || layout.answer.some(has)
-    ? [cellIn(cells, layout.prompt), cellIn(cells, layout.answer)]
-    : layout.spare.filter(has).map((at) => cellIn(cells, [at]));
+function hasAnyColumn(cells: Cells, columns: readonly number[]): boolean {
+  return columns.some((index) => cells[index] !== undefined);
+}
+
+/** A JSON item with no prompt or answer key falls back to its other keys. */
+function readSides(cells: Cells, layout: Layout): string[] {
+  const { prompt, answer, spare } = layout;
+  return hasAnyColumn(cells, prompt) || hasAnyColumn(cells, answer)
+    ? [cellIn(cells, prompt), cellIn(cells, answer)]
+    : spare.flatMap((index) => cells[index]?.trim() ?? []);
 }
 
 export function rowCard(cells: Cells, layout: Layout): FoundCard {
-  const [prompt = '', answer = ''] = sidesIn(cells, layout);
+  const [prompt = '', answer = ''] = readSides(cells, layout);
   const card: FoundCard = {
     prompt: prompt.includes(GAP) ? prompt.replace(BLANK, GAP) : prompt,
     answer,

@@ -60,8 +60,14 @@ function countTitleRows(rows: readonly Row[]): number {
   if (firstCard <= 0) return 0;
   const [first = '', ...padding] = rows[0]?.cells ?? [];
   const isDoubleSpaced = padding.length > 0 && hasGapBelow(rows, firstCard);
-  for (let at = 0; at < firstCard && !isDoubleSpaced; at += 1) {
-    if (hasGapBelow(rows, at)) return at + 1;
+  // A title can follow a leading comment line.
+  const startIndex = REMARK.test(first) ? 1 : 0;
+  for (
+    let index = startIndex;
+    index < firstCard && !isDoubleSpaced;
+    index += 1
+  ) {
+    if (hasGapBelow(rows, index)) return index + 1;
   }
   return Number((padding.length === 0 ? MARKED_TITLE : REMARK).test(first));
 }

@@ -5,9 +5,9 @@ import { withoutMarkdown } from './lines';
 import { splitPair } from './separators';
 
 const SAMPLE_LENGTH = 4000;
-const BULLET = /^[ \t]{0,8}(?:[-*–·][ \t]+|[•◦▪‣][ \t]*)/gm;
+const BULLET = /^[^\S\n]{0,8}(?:[-*–·][^\S\n]+|[•◦▪‣][^\S\n]*)/gm;
 const NUMBER =
-  /^[ \t]{0,8}\(?\d{1,4}(?:[.)][ \t]+|[.)、．](?=[^\d\s]))(?![-–—=:] )/gm;
+  /^[^\S\n]{0,8}\(?\d{1,4}(?:[.)][^\S\n]+|[.)、．](?=[^\d\s]))(?![-–—=:]\s)/gm;
 
 /** Removes bullets and numbering, where a good part of the lines have them. */
 export function withoutListMarkers(text: string): string {

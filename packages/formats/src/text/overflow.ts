@@ -3,12 +3,19 @@ import { isFilled, type Row, type Table } from '../table/table';
 /** A few short rows are damage; this many show how wide the table is. */
 const TELLING_SHARE = 0.2;
 
-/** Puts back the separators that are punctuation: those before a space. */
-function joinProse(cells: readonly string[], delimiter: string): string[] {
+const LEADING_SPACE = /^[ \u00A0]/;
+
+/** Rejoins cells split at punctuation: a `delimiter` followed by a space. */
+function joinProse(
+  cells: readonly string[],
+  delimiter: string
+): readonly string[] {
+  if (delimiter === '|') return cells;
   const joined: string[] = [];
   for (const cell of cells) {
-    const continues = joined.length > 0 && cell[0] === ' ' && isFilled(cell);
-    joined.push(continues ? joined.pop() + delimiter + cell : cell);
+    const isContinuation =
+      joined.length > 0 && LEADING_SPACE.test(cell) && isFilled(cell);
+    joined.push(isContinuation ? joined.pop() + delimiter + cell : cell);
   }
   return joined;
 }

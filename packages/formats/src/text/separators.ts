@@ -42,6 +42,7 @@ export const MAX_LINES_ABOVE_HEADER = 6;
 
 const QUOTED = /(^|[\t;|,] *)"[^"]*(?:""[^"]*)*"(?= *(?:[\t;|,]|$))/gm;
 const ENCLOSED = /\([^()\n]*\)|&#?\w{2,8};/g;
+const NO_BREAK_SPACE = /\u00A0/g;
 const CLOZE = /\{\{c\d.*\}\}/g;
 
 /** The first lines, with all that shields a separator blotted out. */
@@ -49,6 +50,7 @@ function sampleLines(text: string): string[] {
   return text
     .trimStart()
     .slice(0, SAMPLE_LENGTH)
+    .replace(NO_BREAK_SPACE, ' ')
     .replace(QUOTED, '$1x')
     .replace(ENCLOSED, 'x')
     .replace(CLOZE, '{{c1::x}}')
@@ -136,9 +138,11 @@ export function splitPair(
 ): string[] {
   const line = text.replace(/^ +/, '');
   if (hasCloze(line)) return line.split('\t');
-  const open = line.replace(ENCLOSED, (part) => 'x'.repeat(part.length));
+  const maskedLine = line
+    .replace(NO_BREAK_SPACE, ' ')
+    .replace(ENCLOSED, (part) => 'x'.repeat(part.length));
   for (const pattern of patterns) {
-    const mark = pattern.exec(open);
+    const mark = pattern.exec(maskedLine);
     if (mark) {
       return [
         line.slice(0, mark.index),

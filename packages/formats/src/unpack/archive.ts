@@ -1,3 +1,4 @@
+import { buf as crc32 } from 'crc-32';
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { MAX_UNPACKED_BYTES } from '../limits';
 import { Refused } from '../outcome';
@@ -35,7 +36,7 @@ export class Archive {
 
   async read(name: string, progress = 0): Promise<Uint8Array> {
     const bytes = (await this.readAll([name], progress)).get(name);
-    if (!bytes) throw new Refused('damaged');
+    if (!bytes || !this.hasChecksumOf(bytes)) throw new Refused('damaged');
     return bytes;
   }
 
@@ -47,10 +48,10 @@ export class Archive {
     names: readonly string[],
     progress: number
   ): Promise<Map<string, Uint8Array>> {
-    const wanted = new Set(names.filter((name) => this.has(name)));
+    const requested = new Set(names.filter((name) => this.has(name)));
     const found = new Map<string, Uint8Array>();
     const stream = new Unzip((entry) => {
-      if (!wanted.has(entry.name)) return;
+      if (!requested.has(entry.name)) return;
       const output = new Collector(this.budget);
       entry.ondata = (error, chunk, isLast) => {
         if (error) throw error;
@@ -65,14 +66,28 @@ export class Archive {
       pieces(this.bytes, PIECE_BYTES),
       progress,
       (piece) => {
-        if (found.size < wanted.size) stream.push(piece);
+        if (found.size < requested.size) stream.push(piece);
       }
     );
-    for (const name of wanted) {
+    for (const name of requested) {
       if (found.get(name)?.length !== this.sizes.get(name)) {
         throw new Refused('damaged');
       }
     }
     return found;
+  }
+
+  /**
+   * fflate neither verifies nor exposes an entry's CRC-32. The zip's central
+   * directory, at its end, contains that value if the entry is intact.
+   */
+  private hasChecksumOf(entry: Uint8Array): boolean {
+    const checksum = crc32(entry);
+    const { buffer, byteOffset, length } = this.bytes;
+    const view = new DataView(buffer, byteOffset, length);
+    for (let offset = length - 4; offset >= 0; offset -= 1) {
+      if (view.getInt32(offset, true) === checksum) return true;
+    }
+    return false;
   }
 }
