@@ -11,6 +11,7 @@ export interface Remote {
   reboot(): void;
   closeEarnstile(): void;
   setBlocker(switches: Partial<BlockerSwitches>): void;
+  getBlockerStatus(): BlockerSwitches['status'];
   setNoticesGranted(grants: boolean): void;
   setStorageFull(full: boolean): void;
   setStoreAnswer(answer: StoreAnswer): void;

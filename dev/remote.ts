@@ -12,6 +12,7 @@ export const remote: Remote = {
   reboot: () => void reboot(),
   closeEarnstile,
   setBlocker: (switches) => blocker.state.setState(switches),
+  getBlockerStatus: () => blocker.state.getState().status,
   setNoticesGranted: (grants) => notifier.state.setState({ grants }),
   setStorageFull: (full) => disk.state.setState({ full }),
   setStoreAnswer: (answer) => billing.state.setState({ answer }),

@@ -15,7 +15,7 @@ export function Guide(): ReactNode {
         </li>
         <li>
           <p>
-            Press <b>Home screen</b> under the phone, then open Clips.
+            Press <b>Home screen</b>, then open Clips.
           </p>
         </li>
         <li>

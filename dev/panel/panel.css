@@ -4,8 +4,9 @@
   bottom: 0;
   left: calc(var(--left) + var(--width) + var(--gap));
   width: var(--panel-width);
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 300px), 1fr));
+  align-content: start;
   gap: 10px;
   padding-block: max(16px, var(--top) - 10px);
   overflow-y: auto;
@@ -20,6 +21,7 @@
 }
 .panel section {
   display: grid;
+  align-content: start;
   gap: 12px;
   padding: 16px;
   border-radius: 16px;
@@ -33,6 +35,7 @@
 }
 
 .panel .guide {
+  grid-column: 1 / -1;
   background: linear-gradient(#02066f, var(--navy));
   color: #d6d5ee;
 }
@@ -46,6 +49,9 @@
 }
 .guide :is(h2, b) {
   color: #fff;
+}
+.guide b {
+  white-space: nowrap;
 }
 .guide ol {
   display: grid;
@@ -82,7 +88,7 @@
 }
 .control button {
   min-height: 32px;
-  padding: 0 11px;
+  padding: 0 9px;
   border-radius: 10px;
   background: var(--quiet);
   font: 13px var(--semibold);

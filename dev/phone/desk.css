@@ -12,16 +12,27 @@
   --heavy: Inter-heavy, system-ui, sans-serif;
 
   --panel-width: 380px;
-  --gap: 48px;
-  --keys-height: 64px;
+  --gap: 40px;
+  --keys-width: 96px;
   --full-height: 844px;
   --width: 390px;
-  --height: min(var(--full-height), 100dvh - var(--keys-height) - 36px);
-  --left: calc((100vw - var(--width) - var(--gap) - var(--panel-width)) / 2);
-  --top: calc((100dvh - var(--height) - var(--keys-height)) / 2 + 8px);
+  --height: min(var(--full-height), 100dvh - 48px);
+  --left: calc(
+    (
+        100vw + var(--keys-width) - var(--width) - var(--gap) -
+          var(--panel-width)
+      ) /
+      2
+  );
+  --top: calc((100dvh - var(--height)) / 2);
   --corner: 46px;
   --inset-top: 44px;
   --inset-bottom: 20px;
+}
+@media (width >= 1260px) {
+  :root:not([data-device='tablet']) {
+    --panel-width: 690px;
+  }
 }
 :root[data-device='small'] {
   --width: 320px;
@@ -30,7 +41,10 @@
   --inset-top: 36px;
 }
 :root[data-device='tablet'] {
-  --width: min(820px, 100vw - var(--panel-width) - 2 * var(--gap));
+  --width: min(
+    820px,
+    100vw - var(--keys-width) - var(--panel-width) - 2 * var(--gap)
+  );
   --full-height: 1100px;
   --corner: 24px;
   --inset-top: 32px;
@@ -108,32 +122,35 @@ body > div[style*='safe-area-inset'] {
 
 .keys {
   position: fixed;
-  top: calc(var(--top) + var(--height));
-  left: var(--left);
-  width: var(--width);
-  height: var(--keys-height);
+  bottom: calc(var(--top) + 24px);
+  left: calc(var(--left) - var(--keys-width));
+  width: 68px;
   display: flex;
-  align-items: end;
-  justify-content: center;
+  flex-direction: column;
   gap: 8px;
-  font-family: var(--semibold);
+  font: 13px/1.2 var(--semibold);
 }
 .keys button {
   display: flex;
+  flex-direction: inherit;
   align-items: center;
   justify-content: center;
-  gap: 8px;
+  gap: 6px;
   min-width: 44px;
-  height: 44px;
-  border-radius: 22px;
+  min-height: 44px;
+  border-radius: 20px;
   background: var(--surface);
 }
 .keys .home-key {
-  padding: 0 20px;
+  padding: 14px 8px;
   background: var(--ink);
   color: var(--surface);
 }
 [data-device='window'] .keys {
+  inset: auto 0 0;
+  width: auto;
+  height: var(--keys-height);
+  flex-direction: row;
   justify-content: space-between;
   padding: 0 8px;
   background: #000;

@@ -13,28 +13,28 @@ import { deviceSize } from './device-size';
 import { Display } from './display';
 
 /** A narrower window has no room for the device and the panel side by side. */
-const DESK_WIDTH = 860;
+const WIDE_LAYOUT_MIN_WIDTH = 940;
 
 /** The page: the pretend phone with Earnstile in it, its keys and the panel. */
 export function Desk({ children }: { children: ReactNode }): ReactNode {
-  const roomy = useWindowDimensions().width >= DESK_WIDTH;
+  const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
   const { size } = useStore(deviceSize);
   const inApp = useStore(
     foreground,
     ({ front }) => front === APP_IDS.Earnstile
   );
-  const [drawerWanted, setDrawerWanted] = useState(false);
-  const drawer = drawerWanted && !roomy;
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const isDrawerVisible = isDrawerOpen && !isWide;
 
   // On the root element, because the app's sheets are drawn outside this tree.
   useLayoutEffect(() => {
     const { dataset } = document.documentElement;
-    dataset.device = roomy ? size : 'window';
-    dataset.sheets = inApp && !drawer ? 'shown' : 'hidden';
-  }, [roomy, size, inApp, drawer]);
+    dataset.device = isWide ? size : 'window';
+    dataset.sheets = inApp && !isDrawerVisible ? 'shown' : 'hidden';
+  }, [isWide, size, inApp, isDrawerVisible]);
 
-  const show = (front: string): void => {
-    setDrawerWanted(false);
+  const showScreen = (front: string): void => {
+    setIsDrawerOpen(false);
     foreground.setState({ front });
   };
 
@@ -42,23 +42,23 @@ export function Desk({ children }: { children: ReactNode }): ReactNode {
     <>
       <Display>{children}</Display>
       <nav className="keys" aria-label="Pretend phone">
-        <button aria-label="Power key" onClick={() => show(LOCK_SCREEN)}>
+        <button aria-label="Power key" onClick={() => showScreen(LOCK_SCREEN)}>
           <Power size={16} />
         </button>
-        <button className="home-key" onClick={() => show(HOME_SCREEN)}>
+        <button className="home-key" onClick={() => showScreen(HOME_SCREEN)}>
           <House size={16} /> Home screen
         </button>
-        {!roomy && (
+        {!isWide && (
           <button
             aria-label="Panel"
-            aria-expanded={drawer}
-            onClick={() => setDrawerWanted(!drawer)}
+            aria-expanded={isDrawerVisible}
+            onClick={() => setIsDrawerOpen(!isDrawerVisible)}
           >
             <SlidersHorizontal size={16} />
           </button>
         )}
       </nav>
-      {(roomy || drawer) && <Panel />}
+      {(isWide || isDrawerVisible) && <Panel />}
     </>
   );
 }

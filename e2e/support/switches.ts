@@ -15,6 +15,7 @@ export class Switches {
   /** Kills Earnstile and shows the home screen. It starts when next opened. */
   readonly closeEarnstile = this.remote('closeEarnstile');
   readonly setBlocker = this.remote('setBlocker');
+  readonly getBlockerStatus = this.remote('getBlockerStatus');
   readonly setNoticesGranted = this.remote('setNoticesGranted');
   readonly setStorageFull = this.remote('setStorageFull');
   readonly setStoreAnswer = this.remote('setStoreAnswer');

@@ -3,6 +3,7 @@ import { Banner, Button, Screen } from '@earnstile/ui';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showToast } from '../../shell/toast';
 import { useStore } from '../../store';
 import { storeLock } from '../locks/actions';
 import { AppPicker } from '../locks/app-picker';
@@ -21,7 +22,7 @@ export function AppsStep({ header, onNext }: StepProps): ReactNode {
   const [error, setError] = useState<string>();
 
   const createLock = async (): Promise<void> => {
-    const { apps, now } = store.state.getState();
+    const { apps, now, blockerStatus } = store.state.getState();
     const singleApp =
       appIds.length === 1 ? apps.find(({ id }) => id === appIds[0]) : undefined;
     const outcome = await storeLock(store, {
@@ -31,9 +32,12 @@ export function AppsStep({ header, onNext }: StepProps): ReactNode {
       targets: targetsOf({ apps: appIds, sites: [] }),
       createdAt: now,
     });
-    if (outcome === 'saved' || outcome === 'unchanged') await onNext();
-    else if (outcome === 'needs-pro') openPaywall('locks');
-    else if (outcome !== 'failed') {
+    if (outcome === 'saved' || outcome === 'unchanged') {
+      if (blockerStatus === 'active') showToast(t('onboarding.apps.saved'));
+      await onNext();
+    } else if (outcome === 'needs-pro') {
+      openPaywall('locks');
+    } else if (outcome !== 'failed') {
       setError(
         refusalError(t, outcome, store.services.blocker?.limits).message
       );
@@ -57,7 +61,7 @@ export function AppsStep({ header, onNext }: StepProps): ReactNode {
         variant="ghost"
         size="sm"
         label={t('common.notNow')}
-        onPress={onNext}
+        onPress={() => onNext()}
       />
     </>
   );
@@ -65,7 +69,9 @@ export function AppsStep({ header, onNext }: StepProps): ReactNode {
     <Screen header={header} footer={footer}>
       <StepTitle
         title={t('onboarding.apps.title')}
-        detail={t('onboarding.apps.detail')}
+        detail={t('onboarding.apps.detail', {
+          count: DEFAULT_LOCK.cardsPerRound,
+        })}
       />
       <AppPicker
         selected={appIds}

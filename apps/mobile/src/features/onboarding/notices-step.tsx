@@ -1,24 +1,24 @@
 import { FREE_LIMITS } from '@earnstile/core';
-import { Box, Button, IconTile, motion, Screen } from '@earnstile/ui';
+import { Box, Button, motion, Screen } from '@earnstile/ui';
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from '../../store';
-import { switchNotices } from '../settings/actions';
+import { useServices } from '../../store';
 import { NoticePreview } from './notice-preview';
 import type { StepProps } from './step-props';
 import { StepTitle } from './step-title';
 
 export function NoticesStep({ header, onNext }: StepProps): ReactNode {
   const { t } = useTranslation();
-  const store = useStore();
+  const { notifier } = useServices();
   const [isRequesting, setIsRequesting] = useState(false);
 
-  const saveChoice = async (enabled: boolean): Promise<void> => {
-    setIsRequesting(enabled);
-    await switchNotices(store, enabled);
+  const requestPermission = async (): Promise<void> => {
+    setIsRequesting(true);
+    // A failed request counts as a refusal; Settings can request it again.
+    const granted = await notifier?.requestPermission().catch(() => false);
     setIsRequesting(false);
-    await onNext();
+    await onNext({ notices: granted === true });
   };
 
   const footer = (
@@ -26,20 +26,20 @@ export function NoticesStep({ header, onNext }: StepProps): ReactNode {
       <Button
         label={t('onboarding.notices.allow')}
         busy={isRequesting}
-        onPress={() => saveChoice(true)}
+        onPress={requestPermission}
       />
       <Button
         variant="ghost"
         size="sm"
         label={t('common.notNow')}
-        onPress={() => saveChoice(false)}
+        onPress={() => onNext({ notices: false })}
       />
     </>
   );
   return (
     <Screen header={header} footer={footer}>
-      <IconTile icon={Bell} tone="solid" size="lg" />
       <StepTitle
+        icon={Bell}
         title={t('onboarding.notices.title')}
         detail={t('onboarding.notices.detail')}
       />

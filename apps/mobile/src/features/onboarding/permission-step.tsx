@@ -1,4 +1,4 @@
-import { IconTile, Screen } from '@earnstile/ui';
+import { Screen } from '@earnstile/ui';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +10,9 @@ import { StepTitle } from './step-title';
 export function PermissionStep({ header, onNext }: StepProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen header={header} footer={<ConsentButtons onDone={onNext} />}>
-      <IconTile icon={Lock} tone="solid" size="lg" />
+    <Screen header={header} footer={<ConsentButtons onDone={() => onNext()} />}>
       <StepTitle
+        icon={Lock}
         title={t('onboarding.permission.title')}
         detail={t(PERMISSION_REASON)}
       />

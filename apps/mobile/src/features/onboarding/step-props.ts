@@ -1,11 +1,12 @@
+import type { Settings } from '@earnstile/core';
 import type { ReactNode } from 'react';
 
 export interface StepProps {
   /** The back button and the progress indicator. */
   header: ReactNode;
   /**
-   * Shows the next step. On the last step it saves `profile.onboarded` and
-   * navigates to Home. Resolves to false if that save failed.
+   * Shows the next step. The last step saves `profile.onboarded` with the
+   * `settings` of every step, and resolves to false if that save failed.
    */
-  onNext: () => Promise<boolean>;
+  onNext: (settings?: Partial<Settings>) => Promise<boolean>;
 }

@@ -1,4 +1,4 @@
-import { Button, IconTile, Screen } from '@earnstile/ui';
+import { Button, Screen } from '@earnstile/ui';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,14 +20,14 @@ export function StudyStep({ header, onNext }: StepProps): ReactNode {
         variant="ghost"
         size="sm"
         label={t('common.notNow')}
-        onPress={onNext}
+        onPress={() => onNext()}
       />
     </>
   );
   return (
     <Screen header={header} footer={footer}>
-      <IconTile icon={GraduationCap} tone="solid" size="lg" />
       <StepTitle
+        icon={GraduationCap}
         title={t('onboarding.study.title')}
         detail={t('onboarding.study.detail')}
       />

@@ -1,3 +1,4 @@
+import type { Settings } from '@earnstile/core';
 import { Redirect, router } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useStore, type Store } from '../../store';
@@ -20,7 +21,7 @@ function getPendingSteps({
   return [
     IdeaStep,
     blocker && blockerStatus !== 'active' && PermissionStep,
-    notifier && !profile.settings.notices && NoticesStep,
+    notifier && NoticesStep,
     blocker && locks.length === 0 && AppsStep,
     !blocker && StudyStep,
   ].filter((step) => !!step);
@@ -30,17 +31,24 @@ export function WelcomeScreen(): ReactNode {
   const store = useStore();
   const [steps] = useState(() => getPendingSteps(store));
   const [stepIndex, setStepIndex] = useState(0);
+  const [pendingSettings, setPendingSettings] = useState<Partial<Settings>>({});
   const Step = steps[stepIndex];
   if (!Step) return <Redirect href="/" />;
 
-  const completeStep = async (): Promise<boolean> => {
+  const completeStep: StepProps['onNext'] = async (stepSettings) => {
+    const settings = { ...pendingSettings, ...stepSettings };
     if (stepIndex < steps.length - 1) {
+      setPendingSettings(settings);
       setStepIndex(stepIndex + 1);
       return true;
     }
-    const outcome = await store.change(({ profile }) =>
-      profile.onboarded ? null : { profile: { ...profile, onboarded: true } }
-    );
+    const outcome = await store.change(({ profile }) => ({
+      profile: {
+        ...profile,
+        onboarded: true,
+        settings: { ...profile.settings, ...settings },
+      },
+    }));
     if (outcome !== 'failed') router.dismissTo('/');
     return outcome !== 'failed';
   };
