@@ -147,14 +147,14 @@ test('cancelling a long job keeps the input and the finished parts', async ({
   await expect(shown(page, FIRST_CARD)).toBeVisible();
 });
 
-test('without Pro the paywall opens, and the topic waits behind it', async ({
+test('without Pro the paywall opens, and closing it keeps the topic', async ({
   phone,
   page,
 }) => {
   await typeTopic(phone, false);
   await button(page, 'Make cards').click();
   await expect(page).toHaveURL(/\/pro\?feature=aiDecks/);
-  await page.goBack();
+  await button(page, 'Close').click();
   await expect(topicField(page)).toHaveValue(TOPIC);
 });
 

@@ -35,6 +35,7 @@ export * from './components/text';
 export * from './components/ticket';
 export * from './components/tones';
 export * from './components/top-bar';
+export * from './components/use-scroll-overflow';
 export { loadFonts, type Script } from './theme/fonts';
 export { textScale } from './theme/platform-type';
 export * from './theme/theme';

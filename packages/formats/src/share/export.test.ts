@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { PNG } from '../../test/anki-package';
 import { anyDeck } from '../../test/arbitrary-cards';
 import { accepted, cardsOf, file, refusalOf, sourceOf } from '../../test/read';
-import { MAX_FILE_BYTES } from '../limits';
+import { MAX_DECK_JSON_BYTES, MAX_FILE_BYTES } from '../limits';
 import { DECK_ENTRY } from './deck-file-layout';
 import { writeCsv, writeDeckFile } from './export';
 
@@ -148,6 +148,7 @@ describe('a deck file', () => {
     ['newer-version', { format: 2, cards: 'changed' }],
     ['damaged', { cards: [{ mode: 'essay' }] }],
     ['empty', { cards: [] }],
+    ['unpacks-too-big', { title: 'x'.repeat(MAX_DECK_JSON_BYTES) }],
     ['too-many-cards', { cards: Array(5001).fill(PET) }],
   ])('is refused as %s', async (reason, content) => {
     expect(await refusalOf(forged(content))).toBe(reason);

@@ -1,4 +1,4 @@
-import { Banner, Box, Button, Group, Icon, Row, Text } from '@earnstile/ui';
+import { Box, Button, Group, Icon, Row, Text } from '@earnstile/ui';
 import Layers from 'lucide-react-native/icons/layers';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -14,6 +14,7 @@ import { DeckOptions, type Options } from './deck-options';
 import { FailureFooter } from './failure-footer';
 import { JobProgress } from './job-progress';
 import { CARD_COUNTS, type Material } from './plan-parts';
+import { ProNotice } from './pro-notice';
 import { useDeckMaker } from './use-deck-maker';
 
 export interface AiTabProps extends TabProps {
@@ -42,15 +43,18 @@ export function AiForm({
     language: useLanguage(),
     count: CARD_COUNTS[0],
   });
-  const { job, kept, running, failure, ...maker } = useDeckMaker(relay, deckId);
+  const { job, lastJobWithCards, running, failure, ...maker } = useDeckMaker(
+    relay,
+    deckId
+  );
   const order = material && { ...options, material };
 
-  function make(): void {
+  function submitOrder(): void {
     Keyboard.dismiss();
-    if (order) void maker.make(order);
+    if (order) void maker.makeDeck(order);
   }
 
-  function toChatbot(): void {
+  function openChatbot(): void {
     const text = material && 'text' in material ? material.text : null;
     askChatbot({ ...options, material: text ?? t('ai.photos.attached') });
   }
@@ -60,7 +64,7 @@ export function AiForm({
       <Button
         variant="outline"
         label={t('common.cancel')}
-        onPress={maker.cancel}
+        onPress={maker.cancelJob}
       />
     );
     return (
@@ -72,7 +76,11 @@ export function AiForm({
 
   const footer =
     failure && job && order && isJobOf(job, order) ? (
-      <FailureFooter failure={failure} onRetry={make} onChatbot={toChatbot} />
+      <FailureFooter
+        failure={failure}
+        onRetry={submitOrder}
+        onChatbot={openChatbot}
+      />
     ) : (
       <>
         {material && (
@@ -84,24 +92,22 @@ export function AiForm({
           icon={Sparkles}
           label={t('ai.make')}
           disabled={!order}
-          onPress={make}
+          onPress={submitOrder}
         />
       </>
     );
 
   return (
-    <TabBody filled={filled || !!kept} footer={footer}>
-      {!maker.allowed && (
-        <Banner tone="accent" icon={Sparkles} message={t('ai.needsPro')} />
-      )}
-      {kept && (
+    <TabBody filled={filled || !!lastJobWithCards} footer={footer}>
+      <ProNotice />
+      {lastJobWithCards && (
         <Group>
           <Row
             icon={Layers}
             tone="right"
-            title={t('ai.ready', { count: kept.cards.length })}
+            title={t('ai.ready', { count: lastJobWithCards.cards.length })}
             detail={t('create.review')}
-            onPress={() => maker.review(kept)}
+            onPress={() => maker.reviewJob(lastJobWithCards)}
           />
         </Group>
       )}

@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 const PULSE_MS = 900;
 
 /** A card that is still being written. */
-export function BlankCard({ place }: { place: number }): ReactNode {
+export function BlankCard({ index }: { index: number }): ReactNode {
   const { tw } = useTheme();
   const still = useReducedMotion();
   return (
@@ -17,13 +17,13 @@ export function BlankCard({ place }: { place: number }): ReactNode {
         transition={{
           type: 'timing',
           duration: PULSE_MS,
-          delay: place * motion.base,
+          delay: index * motion.base,
           loop: !still,
         }}
         style={tw('gap-3 py-1')}
       >
         <Box
-          tw={`h-3.5 rounded-full bg-line ${place % 2 ? 'w-3/5' : 'w-4/5'}`}
+          tw={`h-3.5 rounded-full bg-line ${index % 2 ? 'w-3/5' : 'w-4/5'}`}
         />
         <Box tw="h-2.5 w-2/5 rounded-full bg-line" />
       </MotiView>

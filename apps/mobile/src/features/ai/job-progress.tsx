@@ -1,6 +1,7 @@
 import { Appear, Box, Card, ProgressBar, Text, Ticket } from '@earnstile/ui';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useFormats } from '../../shell/locale';
 import { BlankCard } from './blank-card';
 import type { DeckJob } from './deck-job';
@@ -13,11 +14,13 @@ export function JobProgress({ job }: { job: DeckJob }): ReactNode {
   const { parts, partsDone, cards } = job;
   const latest = cards.slice(1 - CARDS_SHOWN).reverse();
   const part = t('ai.part', { part: partsDone + 1, total: parts.length });
+  const status = parts.length > 1 ? part : t('ai.wait');
+  // iOS has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(status), [status]);
   return (
     <>
       <Ticket
         role="status"
-        aria-live="polite"
         end={
           <>
             <Text variant="figure" color="navy">
@@ -33,15 +36,15 @@ export function JobProgress({ job }: { job: DeckJob }): ReactNode {
           {t('ai.writing')}
         </Text>
         <Text variant="detail" color="navy" tw="pt-1">
-          {parts.length > 1 ? part : t('ai.wait')}
+          {status}
         </Text>
       </Ticket>
       {parts.length > 1 && (
         <ProgressBar share={partsDone / parts.length} label={part} />
       )}
       <Box tw="gap-3">
-        {Array.from({ length: CARDS_SHOWN - latest.length }, (_, place) => (
-          <BlankCard key={place} place={place} />
+        {Array.from({ length: CARDS_SHOWN - latest.length }, (_, index) => (
+          <BlankCard key={index} index={index} />
         ))}
         {latest.map(({ prompt, explanation }, age) => (
           <Appear key={cards.length - age}>

@@ -1,14 +1,26 @@
-import { Box, Button, Group, Row, Text, useTheme } from '@earnstile/ui';
+import {
+  Box,
+  Button,
+  Group,
+  Row,
+  Text,
+  textScale,
+  useTheme,
+} from '@earnstile/ui';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import { TabBody } from '../create/tab-body';
 import { MAX_PHOTOS } from './plan-parts';
+import { ProNotice } from './pro-notice';
 import { ScanDrawing } from './scan-drawing';
 import { MAX_PDF_MB, type Picker, type ScanSource } from './use-scan-source';
+
+/** In a shorter window, the intro would push the pickers out of view. */
+const MIN_HEIGHT_FOR_INTRO = 720;
 
 interface ScanStartProps {
   source: ScanSource;
@@ -18,7 +30,9 @@ interface ScanStartProps {
 export function ScanStart({ source, notice }: ScanStartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const spinner = (picker: Picker): ReactNode =>
+  const { height } = useWindowDimensions();
+  const showsIntro = height >= MIN_HEIGHT_FOR_INTRO * textScale();
+  const renderSpinner = (picker: Picker): ReactNode =>
     source.busy === picker ? (
       <ActivityIndicator
         aria-label={t('common.loading')}
@@ -40,33 +54,36 @@ export function ScanStart({ source, notice }: ScanStartProps): ReactNode {
         </>
       }
     >
-      <Box tw="grow items-center justify-center gap-1 px-2 pb-2">
-        <ScanDrawing />
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="lead"
-          tw="pt-4 text-center"
-        >
-          {t('ai.scan.pitch')}
-        </Text>
-        <Text variant="detail" color="muted" tw="text-center">
-          {t('ai.scan.about')}
-        </Text>
-      </Box>
+      <ProNotice />
+      {showsIntro && (
+        <Box tw="grow items-center justify-center gap-1 px-2 pb-2">
+          <ScanDrawing />
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="lead"
+            tw="pt-4 text-center"
+          >
+            {t('ai.scan.pitch')}
+          </Text>
+          <Text variant="detail" color="muted" tw="text-center">
+            {t('ai.scan.about')}
+          </Text>
+        </Box>
+      )}
       <Group>
         <Row
           icon={Images}
           title={t('ai.photos.choose')}
           detail={t('ai.photos.limit', { number: MAX_PHOTOS })}
-          trailing={spinner('library')}
+          trailing={renderSpinner('library')}
           onPress={() => source.pick('library')}
         />
         <Row
           icon={FileText}
           title={t('ai.pdf.choose')}
           detail={t('ai.pdf.limit', { size: MAX_PDF_MB })}
-          trailing={spinner('pdf')}
+          trailing={renderSpinner('pdf')}
           onPress={() => source.pick('pdf')}
         />
       </Group>

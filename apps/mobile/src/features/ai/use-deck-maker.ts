@@ -16,12 +16,11 @@ interface MakerState {
 }
 
 interface DeckMaker extends MakerState {
-  /** The last job that made cards, which a later failure does not take away. */
-  kept?: DeckJob;
-  allowed: boolean;
-  make: (order: DeckOrder) => Promise<void>;
-  cancel: () => void;
-  review: (job: DeckJob) => void;
+  /** Retained after a cancellation or failure, for resuming or reviewing. */
+  lastJobWithCards: DeckJob | undefined;
+  makeDeck: (order: DeckOrder) => Promise<void>;
+  cancelJob: () => void;
+  reviewJob: (job: DeckJob) => void;
 }
 
 function namesOf(material: Material): Pick<ReviewAbout, 'title' | 'fileName'> {
@@ -34,13 +33,13 @@ function namesOf(material: Material): Pick<ReviewAbout, 'title' | 'fileName'> {
 export function useDeckMaker(relay: Relay, deckId?: string): DeckMaker {
   const { t } = useTranslation();
   const { connectivity } = useServices();
-  const allowed = useApp(({ profile }) => allows(profile, 'aiDecks'));
+  const isAllowed = useApp(({ profile }) => allows(profile, 'aiDecks'));
   const [state, setState] = useState<MakerState>({});
-  const [kept, setKept] = useState<DeckJob>();
-  const running = useRef<AbortController>(null);
-  useEffect(() => () => running.current?.abort(), []);
+  const [lastJobWithCards, setLastJobWithCards] = useState<DeckJob>();
+  const controller = useRef<AbortController>(null);
+  useEffect(() => () => controller.current?.abort(), []);
 
-  function review({ order, cards, gaps }: DeckJob): void {
+  function reviewJob({ order, cards, gaps }: DeckJob): void {
     const { language, material } = order;
     openReview({
       deckSource: 'ai',
@@ -52,22 +51,22 @@ export function useDeckMaker(relay: Relay, deckId?: string): DeckMaker {
     if (gaps) showToast(t('ai.gaps'));
   }
 
-  async function make(order: DeckOrder): Promise<void> {
-    if (!allowed) return openPaywall('aiDecks');
-    if (running.current) return;
-    const { signal } = (running.current = new AbortController());
-    const { job, end } = await runJob(jobFor(order, kept), {
+  async function makeDeck(order: DeckOrder): Promise<void> {
+    if (!isAllowed) return openPaywall('aiDecks');
+    if (controller.current) return;
+    const { signal } = (controller.current = new AbortController());
+    const { job, end } = await runJob(jobFor(order, lastJobWithCards), {
       relay,
       connectivity,
       signal,
-      onProgress: (sofar) => setState({ job: sofar, running: true }),
-    }).finally(() => (running.current = null));
+      onProgress: (current) => setState({ job: current, running: true }),
+    }).finally(() => (controller.current = null));
 
     setState({ job, failure: end.outcome === 'failed' ? end : undefined });
-    if (job.cards.length > 0) setKept(job);
-    if (end.outcome === 'done' && !signal.aborted) review(job);
+    if (job.cards.length > 0) setLastJobWithCards(job);
+    if (end.outcome === 'done' && !signal.aborted) reviewJob(job);
   }
 
-  const cancel = (): void => running.current?.abort();
-  return { ...state, allowed, make, cancel, review };
+  const cancelJob = (): void => controller.current?.abort();
+  return { ...state, lastJobWithCards, makeDeck, cancelJob, reviewJob };
 }

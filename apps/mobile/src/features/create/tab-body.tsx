@@ -1,4 +1,4 @@
-import { Box, useTheme } from '@earnstile/ui';
+import { Box, useScrollOverflow, useTheme } from '@earnstile/ui';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -17,6 +17,8 @@ interface TabBodyProps {
 
 export function TabBody({ filled, footer, children }: TabBodyProps): ReactNode {
   const { tw } = useTheme();
+  const { overflows, scrollViewProps } = useScrollOverflow();
+  const borderColor = overflows ? 'border-line' : 'border-transparent';
   const count = use(CountFilledTab);
   useEffect(() => {
     if (!filled) return;
@@ -29,10 +31,11 @@ export function TabBody({ filled, footer, children }: TabBodyProps): ReactNode {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw('grow gap-4 px-5 py-3')}
+        {...scrollViewProps}
       >
         {children}
       </ScrollView>
-      <Box tw="gap-3 px-5 pb-4 pt-2">{footer}</Box>
+      <Box tw={`gap-3 border-t px-5 pb-4 pt-3 ${borderColor}`}>{footer}</Box>
     </>
   );
 }
