@@ -11,12 +11,12 @@ import { dotted } from '../../shell/locale';
 import { useHaptics } from '../../shell/use-haptics';
 import { useStore } from '../../store';
 import { spendPass } from './actions';
-import { holdControls } from './hold-controls';
+import { getHoldControls } from './hold-controls';
 
 const HOLD_SECONDS = PASS_HOLD_MS / SECOND;
 
-/** How far a thumb may wander in ten seconds. */
-const SLACK = 60;
+/** Pointer movement, in points, beyond which the hold is cancelled. */
+const MAX_DISTANCE = 60;
 
 const hold = cva(
   'min-h-12 flex-row items-center justify-center gap-2 rounded-lg border px-3 py-1',
@@ -26,7 +26,7 @@ const hold = cva(
         true: 'border-accent bg-accent-soft',
         false: 'border-transparent',
       },
-      spent: { true: 'opacity-60' },
+      disabled: { true: 'opacity-60' },
     },
   }
 );
@@ -87,20 +87,21 @@ export function EmergencyHold({
   const { t } = useTranslation();
   const store = useStore();
   const [holding, setHolding] = useState(false);
-  const spent = passesLeft === 0;
-  const left = t('gate.passesLeft', { count: passesLeft });
+  const disabled = passesLeft === 0;
+  const passesLabel = t('gate.passesLeft', { count: passesLeft });
 
   useEffect(() => {
-    const leaving = AppState.addEventListener('change', () =>
+    const subscription = AppState.addEventListener('change', () =>
       setHolding(false)
     );
-    return () => leaving.remove();
+    return () => subscription.remove();
   }, []);
 
-  const press = Gesture.LongPress()
+  const longPress = Gesture.LongPress()
+    .withTestId('emergency-hold')
     .runOnJS(true)
-    .enabled(!spent)
-    .maxDistance(SLACK)
+    .enabled(!disabled)
+    .maxDistance(MAX_DISTANCE)
     .shouldCancelWhenOutside(false)
     .onBegin(() => setHolding(true))
     .onFinalize(() => setHolding(false));
@@ -111,24 +112,25 @@ export function EmergencyHold({
   };
 
   return (
-    <GestureDetector gesture={press}>
+    <GestureDetector gesture={longPress}>
       <Box
         accessible
         collapsable={false}
         testID="emergency-pass"
         role="button"
-        aria-disabled={spent}
+        accessibilityHint={t('locks.passHint', { seconds: HOLD_SECONDS })}
+        aria-disabled={disabled}
         tw="pointer-events-box-only"
-        {...(!spent && holdControls(holding, setHolding))}
+        {...(!disabled && getHoldControls(holding, setHolding))}
       >
-        <Box tw={hold({ holding, spent })}>
+        <Box tw={hold({ holding, disabled })}>
           {holding ? (
-            <HoldProgress left={left} onHeld={takePass} />
+            <HoldProgress left={passesLabel} onHeld={takePass} />
           ) : (
             <>
               <Icon glyph={LifeBuoy} size={18} color="muted" />
               <Text variant="detail" color="muted" tw="shrink">
-                {dotted(t('gate.hold'), left)}
+                {dotted(t('gate.hold'), passesLabel)}
               </Text>
             </>
           )}

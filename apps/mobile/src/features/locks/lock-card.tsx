@@ -37,9 +37,9 @@ export function LockCard({ lock }: { lock: Lock }): ReactNode {
           {scheduleText(lock.schedule)}
         </Text>
       </Box>
-      <Box tw="flex-row flex-wrap gap-y-2 border-t border-line pt-3">
+      <Box tw="flex-row flex-wrap gap-x-4 gap-y-2 border-t border-line pt-3">
         {terms.map(([label, value]) => (
-          <Box key={label} tw="min-w-[33%] pe-2">
+          <Box key={label} tw="min-w-[25%] grow">
             <Text variant="caption" color="muted">
               {label}
             </Text>

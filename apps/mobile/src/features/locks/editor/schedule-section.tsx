@@ -7,10 +7,11 @@ import {
   type TimeRange,
 } from '@earnstile/core';
 import {
+  Box,
   Button,
   Card,
-  ChipGroup,
   FieldError,
+  OptionTile,
   Section,
   Text,
 } from '@earnstile/ui';
@@ -18,6 +19,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SCHEDULE_ICONS } from '../schedule-icons';
 import { useScheduleText } from '../schedule-text';
 import { useLockField, type LockForm } from './lock-form';
 import { RangeCard } from './range-card';
@@ -29,7 +31,7 @@ type Kind = (typeof KINDS)[number];
 const FIRST_RANGES = presetSchedule('work').ranges;
 const FURTHER_RANGES = presetSchedule('evening').ranges;
 
-function kindOf(schedule: Schedule): Kind {
+function getScheduleKind(schedule: Schedule): Kind {
   return schedule.ranges.length === 0
     ? 'always'
     : (presetOf(schedule) ?? 'custom');
@@ -41,17 +43,17 @@ export function ScheduleSection(): ReactNode {
   const { value: schedule, error, onChange } = useLockField('schedule');
   const { errors } = useFormState<LockForm>({ name: 'schedule' });
   const { ranges } = schedule;
-  const kind = kindOf(schedule);
-  // Kept, so that a look at a preset loses nothing.
-  const [custom, setCustom] = useState<TimeRange[]>();
+  const kind = getScheduleKind(schedule);
+  // Restored when Custom is selected again after a preset.
+  const [customRanges, setCustomRanges] = useState<TimeRange[]>();
   const setRanges = (changed: TimeRange[]): void =>
     onChange({ ranges: changed });
 
-  const choose = (chosen: Kind): void => {
+  const selectKind = (chosen: Kind): void => {
     if (chosen === kind) return;
-    if (kind === 'custom') setCustom(ranges);
+    if (kind === 'custom') setCustomRanges(ranges);
     if (chosen === 'custom')
-      setRanges(custom ?? (kind === 'always' ? FIRST_RANGES : ranges));
+      setRanges(customRanges ?? (kind === 'always' ? FIRST_RANGES : ranges));
     else onChange(chosen === 'always' ? ALWAYS : presetSchedule(chosen));
   };
 
@@ -59,15 +61,23 @@ export function ScheduleSection(): ReactNode {
     <Section title={t('locks.schedule.title')}>
       <FieldError message={error} />
       <Card tw="gap-4">
-        <ChipGroup
-          label={t('locks.schedule.title')}
-          options={KINDS.map((value) => ({
-            value,
-            label: t(`locks.schedule.${value}`),
-          }))}
-          value={kind}
-          onChange={choose}
-        />
+        <Box
+          role="radiogroup"
+          aria-label={t('locks.schedule.title')}
+          tw="flex-row flex-wrap gap-2"
+        >
+          {KINDS.map((option) => (
+            <OptionTile
+              key={option}
+              role="radio"
+              tw="grow basis-[30%]"
+              icon={SCHEDULE_ICONS[option]}
+              label={t(`locks.schedule.${option}`)}
+              selected={option === kind}
+              onPress={() => selectKind(option)}
+            />
+          ))}
+        </Box>
         <WeekPicture schedule={schedule} />
         {kind !== 'custom' && (
           <Text variant="detail" color="muted" aria-live="polite">
@@ -85,12 +95,17 @@ export function ScheduleSection(): ReactNode {
               error={errors.schedule?.ranges?.[index]?.days?.message}
               onChange={(changed) =>
                 setRanges(
-                  ranges.map((each, at) => (at === index ? changed : each))
+                  ranges.map((each, eachIndex) =>
+                    eachIndex === index ? changed : each
+                  )
                 )
               }
               onRemove={
                 ranges.length > 1
-                  ? () => setRanges(ranges.filter((_, at) => at !== index))
+                  ? () =>
+                      setRanges(
+                        ranges.filter((_, eachIndex) => eachIndex !== index)
+                      )
                   : undefined
               }
             />

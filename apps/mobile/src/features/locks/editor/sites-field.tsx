@@ -36,7 +36,7 @@ export function SitesField({ sites, onChange }: SitesFieldProps): ReactNode {
         hideLabel
         icon={Globe}
         label={t('locks.targets.site')}
-        placeholder={t('locks.targets.siteExample')}
+        placeholder={t('locks.targets.addSite')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
