@@ -137,6 +137,15 @@ test('a link imports before onboarding', async ({ page, phone }) => {
   expect(await readCardContents(phone)).toEqual(CARDS);
 });
 
+test('onboarding follows a link that was opened first', async ({
+  page,
+  phone,
+}) => {
+  await phone.start({ fresh: true, path: createDeckLink(CARDS) });
+  await getButton(page.getByTestId('deck-preview'), 'Back').click();
+  await expect(page).toHaveURL(/welcome/);
+});
+
 test('a second own deck can be previewed but needs Pro to save', async ({
   page,
   phone,

@@ -1,11 +1,12 @@
 import { fromBase64url, toBase64url } from '@exodus/bytes/base64.js';
 import { strFromU8, strToU8, Unzlib, zlibSync } from 'fflate';
-import { MAX_UNPACKED_LINK_BYTES } from '../limits';
+import { MAX_LINK_LENGTH, MAX_UNPACKED_LINK_BYTES } from '../limits';
 import { Refused } from '../outcome';
 import { Budget, Collector, pieces } from '../unpack/budget';
 
 const PIECE_BYTES = 256;
 const CHECKSUM_BYTES = 4;
+const PREFIX_BYTES = 64 * 1024;
 
 /**
  * Ends every payload: chat apps leave a closing `-` or `_` out of a link, and
@@ -13,10 +14,22 @@ const CHECKSUM_BYTES = 4;
  */
 const END = 'E';
 
-/** Null if it would unpack to more than a receiver takes. */
+/** Rejects a large deck without the cost of compressing all of `json`. */
+function isPrefixTooLong(json: Uint8Array): boolean {
+  return (
+    json.length > PREFIX_BYTES &&
+    zlibSync(json.subarray(0, PREFIX_BYTES)).length > MAX_LINK_LENGTH
+  );
+}
+
+/**
+ * Returns null if `value` exceeds `MAX_UNPACKED_LINK_BYTES`, or if its prefix
+ * alone compresses to more than `MAX_LINK_LENGTH`.
+ */
 export function packPayload(value: unknown): string | null {
   const json = strToU8(JSON.stringify(value));
   if (json.length > MAX_UNPACKED_LINK_BYTES) return null;
+  if (isPrefixTooLong(json)) return null;
   return toBase64url(zlibSync(json, { level: 9 })) + END;
 }
 

@@ -6,15 +6,19 @@ import Swords from 'lucide-react-native/icons/swords';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { DuelFrame } from './duel-frame';
 import { Headline } from './headline';
 import { Tilted } from './tilted';
 import { MISS_PENALTY_SECONDS, useTimeFormat } from './use-time-format';
 
+/** Below this window height the emblem would push the rules off screen. */
+const MIN_HEIGHT_FOR_EMBLEM = 700;
+
 const RULES = [
-  { name: 'sameCards', icon: Layers },
-  { name: 'miss', icon: RotateCcw },
   { name: 'oneAttempt', icon: Timer },
+  { name: 'miss', icon: RotateCcw },
+  { name: 'sameCards', icon: Layers },
 ] as const;
 
 interface ChallengeScreenProps {
@@ -29,6 +33,7 @@ export function ChallengeScreen({
 }: ChallengeScreenProps): ReactNode {
   const { t } = useTranslation();
   const formatTime = useTimeFormat();
+  const { height } = useWindowDimensions();
   const timeLabel = duel.role === 'owner' ? 'yourTime' : 'timeToBeat';
   return (
     <DuelFrame
@@ -52,9 +57,11 @@ export function ChallengeScreen({
               </Box>
             ))}
           >
-            <Box tw="mb-3 h-16 w-16 items-center justify-center rounded-full bg-navy">
-              <Icon glyph={Swords} size={30} color="accent-light" />
-            </Box>
+            {height >= MIN_HEIGHT_FOR_EMBLEM && (
+              <Box tw="mb-3 h-16 w-16 items-center justify-center rounded-full bg-navy">
+                <Icon glyph={Swords} size={30} color="accent-light" />
+              </Box>
+            )}
             <Text variant="overline" color="navy" tw="text-center">
               {t(`duels.intro.${timeLabel}`)}
             </Text>

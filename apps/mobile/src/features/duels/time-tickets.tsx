@@ -10,10 +10,10 @@ import { Tilted } from './tilted';
 import { useTimeFormat } from './use-time-format';
 
 const VARIANTS = {
-  winner: { tone: 'accent', icon: Trophy, color: 'navy' },
-  loser: { tone: 'paper', icon: Timer, color: 'navy' },
-  target: { tone: 'accent', icon: Timer, color: 'navy' },
-  pending: { tone: 'paper', icon: Hourglass, color: 'navy' },
+  winner: { tone: 'accent', icon: Trophy },
+  loser: { tone: 'paper', icon: Timer },
+  target: { tone: 'accent', icon: Timer },
+  pending: { tone: 'paper', icon: Hourglass },
 } as const;
 
 type Variant = keyof typeof VARIANTS;
@@ -40,7 +40,7 @@ function TimeTicket({
 }: TimeTicketProps): ReactNode {
   const { t } = useTranslation();
   const formatTime = useTimeFormat();
-  const { tone, icon, color } = VARIANTS[variant];
+  const { tone, icon } = VARIANTS[variant];
   return (
     <Ticket
       accessible
@@ -48,27 +48,31 @@ function TimeTicket({
       tone={tone}
       end={
         <Box tw="-mx-4">
-          <Text variant="overline" color={color} tw="text-center">
+          <Text variant="overline" color="navy" tw="text-center">
             {playerLabel}
           </Text>
         </Box>
       }
     >
       <Box tw="py-3">
-        <Icon glyph={icon} size={40} color={color} />
+        <Icon glyph={icon} size={40} color="navy" />
       </Box>
-      <Box tw="-mx-6 min-h-12 justify-center self-stretch">
-        <Text
-          testID={testID}
-          variant={timeMs === undefined ? 'strong' : 'title'}
-          maxFontSizeMultiplier={1}
-          color={color}
-          tw="text-center"
-        >
-          {timeMs === undefined
-            ? t('duels.result.notPlayed')
-            : formatTime(timeMs)}
-        </Text>
+      <Box testID={testID} tw="-mx-6 min-h-12 justify-center self-stretch">
+        {timeMs === undefined ? (
+          <Text variant="strong" color="navy" tw="px-3 text-center">
+            {t('duels.result.notPlayed')}
+          </Text>
+        ) : (
+          // A time cannot wrap, and at this size it already fills the ticket.
+          <Text
+            variant="title"
+            maxFontSizeMultiplier={1}
+            color="navy"
+            tw="text-center"
+          >
+            {formatTime(timeMs)}
+          </Text>
+        )}
       </Box>
     </Ticket>
   );
@@ -79,7 +83,7 @@ export function TimeTickets({ score }: { score: DuelScore }): ReactNode {
   const { t } = useTranslation();
   const variants = VARIANTS_BY_OUTCOME[score.outcome];
   return (
-    <Box tw="w-full max-w-96 flex-row items-center gap-3 px-1">
+    <Box tw="w-full max-w-96 flex-row items-center gap-4">
       <Tilted degrees={-3} tw="flex-1">
         <TimeTicket
           testID="own-time"

@@ -1,5 +1,6 @@
 import type { SharedDeck } from '@earnstile/formats/links';
 import { Appear, Button, Card, Text, Ticket } from '@earnstile/ui';
+import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +10,20 @@ import { CardList } from '../decks/card-list';
 import { CardSummary, excerpt } from '../decks/card-summary';
 import { openReview } from '../review/open-review';
 
+const SHORT_TITLE_LENGTH = 24;
+
+function importDeck(deck: SharedDeck): void {
+  // After a cold start this screen is the stack's root, and would otherwise
+  // remain below the tabs once the deck is saved.
+  if (!router.canGoBack()) router.replace('/decks');
+  openReview({ ...deck, deckSource: 'import' });
+}
+
 function DeckTicket({ deck }: { deck: SharedDeck }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const count = deck.cards.length;
+  const title = excerpt(deck.title) || t('create.check.untitled');
   return (
     <Appear tw="pb-4 pt-2">
       <Ticket
@@ -31,8 +42,13 @@ function DeckTicket({ deck }: { deck: SharedDeck }): ReactNode {
         <Text variant="overline" color="navy" tw="pb-1.5 pt-2">
           {t('share.preview.overline')}
         </Text>
-        <Text variant="heading" color="navy" numberOfLines={4} tw="pb-2">
-          {excerpt(deck.title) || t('create.check.untitled')}
+        <Text
+          variant={title.length <= SHORT_TITLE_LENGTH ? 'heading' : 'lead'}
+          color="navy"
+          numberOfLines={4}
+          tw="mb-2"
+        >
+          {title}
         </Text>
       </Ticket>
     </Appear>
@@ -52,7 +68,7 @@ export function DeckPreview({ deck }: { deck: SharedDeck }): ReactNode {
         <Button
           icon={Download}
           label={t('share.preview.import')}
-          onPress={() => openReview({ ...deck, deckSource: 'import' })}
+          onPress={() => importDeck(deck)}
         />
       }
     >
