@@ -6,23 +6,30 @@ const MAX_CARDS_PER_DECK = 5000;
 
 export const EXAM_DECK_ID = 'deck-1';
 
+const SYLLABLES = [...'bdfgklmnprstv'].flatMap((consonant) =>
+  [...'aeiou'].map((vowel) => consonant + vowel)
+);
+
 function generateWord(random: Random): string {
-  const pickLetter = (letters: string): string =>
-    letters.charAt(Math.floor(random() * letters.length));
   const syllableCount = 2 + Math.floor(random() * 3);
-  return Array.from(
-    { length: syllableCount },
-    () => pickLetter('bdfgklmnprstv') + pickLetter('aeiou')
-  ).join('');
+  let word = '';
+  for (let index = 0; index < syllableCount; index += 1) {
+    word += SYLLABLES[Math.floor(random() * SYLLABLES.length)];
+  }
+  return word;
+}
+
+function generateText(wordCount: number, random: Random): string {
+  return Array.from({ length: wordCount }, () => generateWord(random)).join(
+    ' '
+  );
 }
 
 function generateCard(random: Random): CardContent {
-  const generateText = (wordCount: number): string =>
-    Array.from({ length: wordCount }, () => generateWord(random)).join(' ');
   return {
     mode: random() < 0.5 ? 'choice' : 'typed',
-    prompt: `${generateText(5)}?`,
-    answer: generateText(2),
+    prompt: `${generateText(5, random)}?`,
+    answer: generateText(2, random),
   };
 }
 

@@ -22,6 +22,8 @@ const ANSWER_DURATION = 4 * SECOND;
 const MISS_RATES = { new: 0.25, lapsed: 0.16, known: 0.05 };
 /** The length of the app's own ids, so that stored sizes are realistic. */
 const ID_LENGTH = 15;
+/** Bounds the cost of one deal, which is linear in the number of cards. */
+const DEAL_PAGE_SIZE = 500;
 
 function getMissRate(review?: Review): number {
   if (!review) return MISS_RATES.new;
@@ -32,6 +34,7 @@ function getMissRate(review?: Review): number {
 export class UsageSimulator {
   private readonly collections: Record<string, unknown[]> = {};
   private readonly reviewIndexes = new Map<string, Map<string, Review>>();
+  private readonly pageStartByDeck = new Map<string, number>();
   private idCount = 0;
 
   constructor(
@@ -66,8 +69,22 @@ export class UsageSimulator {
     }
   }
 
-  dealCards(deckId: string, cards: readonly Card[], cardCount: number): Card[] {
-    const reviews = [...this.getReviewIndex(`reviews/${deckId}`).values()];
+  /** Deals from one page of `deckCards`; each call uses the deck's next page. */
+  dealCards(
+    deckId: string,
+    deckCards: readonly Card[],
+    cardCount: number
+  ): Card[] {
+    const pageStart = this.pageStartByDeck.get(deckId) ?? 0;
+    const pageEnd = pageStart + DEAL_PAGE_SIZE;
+    const hasNextPage = pageEnd + cardCount <= deckCards.length;
+    this.pageStartByDeck.set(deckId, hasNextPage ? pageEnd : 0);
+
+    const cards = deckCards.slice(pageStart, pageEnd);
+    const reviewIndex = this.getReviewIndex(`reviews/${deckId}`);
+    const reviews = cards
+      .map(({ id }) => reviewIndex.get(id))
+      .filter((review) => review !== undefined);
     return dealCards([{ deckId, cards, reviews }], cardCount, this.profile);
   }
 

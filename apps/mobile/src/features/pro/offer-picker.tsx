@@ -20,7 +20,7 @@ export function OfferPicker({
   const { t } = useTranslation();
   const { money, percent } = useFormats();
 
-  const detailOf = (offer: Offer): string | undefined => {
+  const getSavingText = (offer: Offer): string | undefined => {
     const saving = getSaving(offer, offers);
     const price = money(getMonthlyPrice(offer), offer.currency);
     return saving > 0
@@ -45,7 +45,7 @@ export function OfferPicker({
           title={t(`pro.price.${offer.plan}`, {
             price: money(offer.price, offer.currency),
           })}
-          detail={detailOf(offer)}
+          detail={getSavingText(offer)}
           checked={offer.plan === chosen}
           onPress={() => onChoose(offer.plan)}
         />
