@@ -13,6 +13,9 @@ async function startStrictFocus(page: Page) {
   await page.getByRole('switch', { name: 'Strict mode' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   const exitKey = await page.getByTestId('exit-key').innerText();
+  await expect(
+    page.getByRole('button', { name: "I've sent it" })
+  ).toBeDisabled();
   await page.getByRole('button', { name: 'Send the key' }).click();
   await startFocus(page);
   return exitKey;
@@ -77,6 +80,17 @@ test('the exit key is shared, and is neither stored nor logged', async ({
   expect(phone.log.join('\n')).not.toContain(exitKey);
 });
 
+test('closing the key step discards its key', async ({ page, phone }) => {
+  await phone.start({ pro: true, path: '/focus' });
+  await page.getByRole('switch', { name: 'Strict mode' }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  const discardedKey = await page.getByTestId('exit-key').innerText();
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByTestId('exit-key')).not.toHaveText(discardedKey);
+});
+
 test('strict focus and its key survive a reboot', async ({ page, phone }) => {
   await phone.start({ pro: true, path: '/focus' });
   const exitKey = await startStrictFocus(page);
@@ -114,7 +128,7 @@ test('focus warns about a running ticket, then interrupts it', async ({
   await expect(phone.app('Clips')).toBeVisible();
 
   await phone.openEarnstile();
-  await expect(page.getByText('its time still runs out at')).toBeVisible();
+  await expect(page.getByText('Its time keeps running')).toBeVisible();
   await startFocus(page);
   await phone.openApp('Clips');
   await expect(page.getByTestId('gate-focus')).toBeVisible();

@@ -123,7 +123,8 @@ test('a second free lock opens the paywall, and Back returns to the unsaved draf
   page,
   phone,
 }) => {
-  await phone.start({ path: '/lock/new' });
+  await phone.start({ path: '/locks' });
+  await page.getByRole('button', { name: 'New lock' }).click();
   await addSites(page, 'example.com');
   await saveLock(page);
   await expect(page).toHaveURL(/\/pro/);
@@ -132,6 +133,18 @@ test('a second free lock opens the paywall, and Back returns to the unsaved draf
   await expect(
     page.getByRole('button', { name: 'Remove example.com' })
   ).toBeVisible();
+  expect(await getStoredLocks(phone)).toHaveLength(1);
+});
+
+test('a direct link to the editor does not store a second free lock', async ({
+  page,
+  phone,
+}) => {
+  await phone.start({ path: '/lock/new' });
+  await addSites(page, 'example.com');
+  await saveLock(page);
+
+  await expect(page).toHaveURL(/\/pro/);
   expect(await getStoredLocks(phone)).toHaveLength(1);
 });
 

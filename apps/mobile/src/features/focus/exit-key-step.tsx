@@ -69,7 +69,7 @@ export function ExitKeyStep({
         </>
       }
     >
-      <Box tw="grow justify-center gap-8">
+      <Box tw="grow justify-center gap-6">
         <Box tw="gap-2">
           <Text role="heading" aria-level={2} variant="title" tw="text-center">
             {t('focus.key.title')}

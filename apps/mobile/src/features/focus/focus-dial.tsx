@@ -1,8 +1,13 @@
-import { Ring, Text } from '@earnstile/ui';
+import { Ring, Text, textScale } from '@earnstile/ui';
 import type { ComponentProps, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-const SIZE = 272;
+const FULL_SIZE = 272;
+const COMPACT_SIZE = 176;
 const THICKNESS = 10;
+
+/** The minimum window height for `FULL_SIZE`, at a text scale of 1. */
+const MIN_WINDOW_HEIGHT = 700;
 
 interface FocusDialProps extends Pick<
   ComponentProps<typeof Ring>,
@@ -10,17 +15,30 @@ interface FocusDialProps extends Pick<
 > {
   figure: string;
   caption: string;
+  /** Uses `COMPACT_SIZE` in a short window, to keep the content below in view. */
+  shrinkable?: boolean;
 }
 
 export function FocusDial({
   figure,
   caption,
+  shrinkable,
   ...ring
 }: FocusDialProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const compact = shrinkable && height < MIN_WINDOW_HEIGHT * textScale();
   return (
-    <Ring size={SIZE} thickness={THICKNESS} {...ring}>
-      <Text variant="display">{figure}</Text>
-      <Text variant="detail" color="muted" tw="px-10 text-center">
+    <Ring
+      size={compact ? COMPACT_SIZE : FULL_SIZE}
+      thickness={THICKNESS}
+      {...ring}
+    >
+      <Text variant={compact ? 'figure' : 'display'}>{figure}</Text>
+      <Text
+        variant={compact ? 'caption' : 'detail'}
+        color="muted"
+        tw="px-8 text-center"
+      >
         {caption}
       </Text>
     </Ring>

@@ -31,6 +31,7 @@ export function FocusDone({ focus, onAgain }: FocusDoneProps): ReactNode {
     >
       <Appear tw="grow items-center justify-center gap-2">
         <FocusDial
+          shrinkable
           from={0}
           share={1}
           color="right"

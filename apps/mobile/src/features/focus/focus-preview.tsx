@@ -14,8 +14,9 @@ export function FocusPreview({ length }: { length: FocusLength }): ReactNode {
   const formats = useFormats();
   const time = useApp(({ now }) => formats.time(now + length * MINUTE));
   return (
-    <Box tw="grow items-center justify-center gap-5 py-2">
+    <Box tw="grow items-center justify-center gap-4">
       <FocusDial
+        shrinkable
         from={0}
         share={length / LONGEST}
         figure={formats.countdown(length * MINUTE)}

@@ -11,22 +11,31 @@ export async function refreshApps(store: Store): Promise<void> {
   if (apps) store.state.setState({ apps });
 }
 
-/** Keeps the Blocker's plan current, and its status and request in the state. */
+/**
+ * Syncs the plan to the Blocker, and the Blocker's status and gate request to
+ * the state. Returns the function that unsubscribes.
+ */
 export function linkBlocker(store: Store): () => void {
   const { state, services } = store;
-  let sent = '';
+  let reportedStatus = state.getState().blockerStatus;
+  /** Null after a rejected `setPlan`, so that the next sync retries it. */
+  let sentPlanJson: string | null = null;
 
-  const keepPlanCurrent = (): void => {
-    const plan = JSON.stringify(planBlocking(state.getState()));
-    if (plan === sent) return;
-    sent = plan;
-    sendPlan(store).catch(() => {
-      sent = '';
-      state.setState({ blockerStatus: 'stalled' });
-    });
+  const syncPlan = async (): Promise<void> => {
+    const planJson = JSON.stringify(planBlocking(state.getState()));
+    if (planJson === sentPlanJson) return;
+    sentPlanJson = planJson;
+    try {
+      await sendPlan(store);
+      state.setState({ blockerStatus: reportedStatus });
+    } catch {
+      sentPlanJson = null;
+      if (reportedStatus === 'active')
+        state.setState({ blockerStatus: 'stalled' });
+    }
   };
 
-  const stopListening = services.blocker?.subscribe((event) => {
+  const unsubscribeBlocker = services.blocker?.subscribe((event) => {
     if (event.type === 'request') {
       state.setState({
         request: event.request,
@@ -34,17 +43,22 @@ export function linkBlocker(store: Store): () => void {
       });
       return;
     }
-    state.setState({ blockerStatus: event.status });
-    void refreshApps(store);
+    reportedStatus = event.status;
+    state.setState({ blockerStatus: reportedStatus });
+    void syncPlan();
+    // On failure the previous app list stays, and the app picker reloads it.
+    refreshApps(store).catch(() => undefined);
   });
-  const stopWatching = state.subscribe((now, before) => {
-    if (now.profile !== before.profile || now.locks !== before.locks)
-      keepPlanCurrent();
+  const unsubscribeState = state.subscribe((current, previous) => {
+    if (
+      current.profile !== previous.profile ||
+      current.locks !== previous.locks
+    )
+      void syncPlan();
   });
-  keepPlanCurrent();
 
   return () => {
-    stopListening?.();
-    stopWatching();
+    unsubscribeBlocker?.();
+    unsubscribeState();
   };
 }

@@ -1,4 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -11,7 +16,7 @@ const ACTIVATE_EVENT = Platform.OS === 'ios' ? 'accessibilityTap' : 'click';
 
 async function renderHold() {
   const learner = await Learner.withLock();
-  render(
+  await renderAsync(
     <StoreContext value={learner.store}>
       <Presentation uiLanguage="en" appearance="dark">
         <EmergencyHold
@@ -21,7 +26,6 @@ async function renderHold() {
       </Presentation>
     </StoreContext>
   );
-  await screen.findByRole('button');
   jest.useFakeTimers();
   return learner;
 }
@@ -83,9 +87,8 @@ it('shows the seconds and the passes left during the hold', async () => {
   await renderHold();
   startTouch();
   await advanceTime(3_000);
-  expect(screen.getByRole('button')).toHaveTextContent(
-    'Keep holding: 7 s · 3 left'
-  );
+  expect(screen.getByText('Keep holding: 7 s')).toBeVisible();
+  expect(screen.getByText('3 passes left')).toBeVisible();
 });
 
 it('cancels the hold when the app goes to the background', async () => {

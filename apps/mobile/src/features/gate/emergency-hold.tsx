@@ -1,5 +1,5 @@
 import { PASS_HOLD_MS, SECOND } from '@earnstile/core';
-import { Box, Icon, Ring, Text } from '@earnstile/ui';
+import { Box, Icon, ProgressBar, Text } from '@earnstile/ui';
 import { cva } from 'class-variance-authority';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
@@ -31,47 +31,49 @@ const hold = cva(
   }
 );
 
-/** Shows for as long as the hold lasts, so letting go starts it over. */
+interface HoldProgressProps {
+  passesLeft: number;
+  onComplete: () => void;
+}
+
+/** Mounted only during a hold, so a release resets its timers. */
 function HoldProgress({
-  left,
-  onHeld,
-}: {
-  left: string;
-  onHeld: () => void;
-}): ReactNode {
+  passesLeft,
+  onComplete,
+}: HoldProgressProps): ReactNode {
   const { t } = useTranslation();
-  const feel = useHaptics();
-  const [held, setHeld] = useState(0);
-  const finish = useEffectEvent(onHeld);
+  const playHaptic = useHaptics();
+  const [elapsedSeconds, setElapsedSeconds] = useState(0);
+  const completeHold = useEffectEvent(onComplete);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(
       t('gate.holding', { seconds: HOLD_SECONDS })
     );
-    const end = setTimeout(() => finish(), PASS_HOLD_MS);
-    const count = setInterval(() => {
-      feel('tick');
-      setHeld((seconds) => Math.min(seconds + 1, HOLD_SECONDS - 1));
+    const timeout = setTimeout(() => completeHold(), PASS_HOLD_MS);
+    const interval = setInterval(() => {
+      playHaptic('tick');
+      setElapsedSeconds((seconds) => Math.min(seconds + 1, HOLD_SECONDS - 1));
     }, SECOND);
     return () => {
-      clearTimeout(end);
-      clearInterval(count);
+      clearTimeout(timeout);
+      clearInterval(interval);
     };
-  }, [feel, t]);
+  }, [playHaptic, t]);
 
+  // The bar spans the button, so the holding thumb cannot cover it.
   return (
-    <>
-      <Ring
-        size={26}
-        thickness={4}
-        from={0}
-        share={(held + 1) / HOLD_SECONDS}
-        duration={SECOND}
-      />
-      <Text variant="label" tw="shrink">
-        {dotted(t('gate.holding', { seconds: HOLD_SECONDS - held }), left)}
-      </Text>
-    </>
+    <Box tw="flex-1 gap-1">
+      <Box tw="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="label" tw="shrink">
+          {t('gate.holding', { seconds: HOLD_SECONDS - elapsedSeconds })}
+        </Text>
+        <Text variant="caption" color="muted" tw="shrink">
+          {t('locks.pass.left', { count: passesLeft })}
+        </Text>
+      </Box>
+      <ProgressBar color="accent" share={(elapsedSeconds + 1) / HOLD_SECONDS} />
+    </Box>
   );
 }
 
@@ -118,14 +120,14 @@ export function EmergencyHold({
         collapsable={false}
         testID="emergency-pass"
         role="button"
-        accessibilityHint={t('locks.passHint', { seconds: HOLD_SECONDS })}
+        accessibilityHint={t('locks.pass.hint', { seconds: HOLD_SECONDS })}
         aria-disabled={disabled}
         tw="pointer-events-box-only"
         {...(!disabled && getHoldControls(holding, setHolding))}
       >
         <Box tw={hold({ holding, disabled })}>
           {holding ? (
-            <HoldProgress left={passesLabel} onHeld={takePass} />
+            <HoldProgress passesLeft={passesLeft} onComplete={takePass} />
           ) : (
             <>
               <Icon glyph={LifeBuoy} size={18} color="muted" />

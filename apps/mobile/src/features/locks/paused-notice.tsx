@@ -14,7 +14,7 @@ import { useLockState } from './use-lock-state';
 export function PausedNotice(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
-  const scheduleText = useScheduleText();
+  const scheduleText = useScheduleText('full');
   const state = useLockState();
   const [choosing, setChoosing] = useState(false);
 

@@ -11,7 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shell/locale';
 import { useLockField } from './lock-form';
 
-function whatARoundBuys(t: TFunction, cards: number, price: number): string {
+const NO_CAP_SYMBOL = '∞';
+
+function describeRoundEarnings(
+  t: TFunction,
+  cards: number,
+  price: number
+): string {
   const minutes = cleanRoundMinutes(cards);
   if (minutes < price) {
     return t('locks.price.rounds', {
@@ -54,15 +60,13 @@ export function PriceSection(): ReactNode {
             {...DAILY_CAP}
             label={t('locks.price.cap')}
             value={cap.value}
-            valueLabel={
-              cap.value === 0 ? t('locks.price.noCap') : number(cap.value)
-            }
+            valueLabel={cap.value === 0 ? NO_CAP_SYMBOL : number(cap.value)}
             onChange={cap.onChange}
           />
         </Box>
         <Box tw="border-t border-line pt-3">
           <Text variant="detail" color="muted">
-            {whatARoundBuys(t, cards.value, minutes.value)}
+            {describeRoundEarnings(t, cards.value, minutes.value)}
           </Text>
         </Box>
       </Card>

@@ -1,5 +1,5 @@
 import type { TimeRange } from '@earnstile/core';
-import { Box, Card, FieldError, IconButton, Row, Text } from '@earnstile/ui';
+import { Box, Card, FieldError, IconButton, Text } from '@earnstile/ui';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function RangeCard({
 }: RangeCardProps): ReactNode {
   const { t } = useTranslation();
   const overnight = range.end <= range.start;
-  const ends = [
+  const timeFields = [
     ['start', t('locks.schedule.start')],
     [
       'end',
@@ -35,7 +35,7 @@ export function RangeCard({
       role="group"
       aria-label={name}
       variant={error ? 'flagged' : 'plain'}
-      tw="gap-2 pb-3"
+      tw="gap-2"
     >
       <Box tw="flex-row items-center justify-between gap-2 pb-1">
         <Text variant="label" color="muted" tw="shrink">
@@ -56,20 +56,18 @@ export function RangeCard({
         onChange={(days) => onChange({ ...range, days })}
       />
       <FieldError message={error} />
-      <Box>
-        {ends.map(([end, label]) => (
-          <Row
-            key={end}
-            tw="min-h-12 py-1"
-            title={label}
-            trailing={
-              <TimePicker
-                label={label}
-                time={range[end]}
-                onChange={(time) => onChange({ ...range, [end]: time })}
-              />
-            }
-          />
+      <Box tw="flex-row flex-wrap gap-2 pt-1">
+        {timeFields.map(([field, label]) => (
+          <Box key={field} tw="min-w-[45%] grow gap-1">
+            <Text aria-hidden variant="label">
+              {label}
+            </Text>
+            <TimePicker
+              label={label}
+              time={range[field]}
+              onChange={(time) => onChange({ ...range, [field]: time })}
+            />
+          </Box>
         ))}
       </Box>
     </Card>
