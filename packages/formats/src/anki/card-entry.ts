@@ -19,6 +19,9 @@ export function noticesFor(
   return notices;
 }
 
+const hasMedia = (side: Side): boolean =>
+  side.hasSound || side.pictures.length > 0;
+
 const pictureOn = (side: Side, pictures: PictureSet): string | undefined =>
   side.pictures.map(pictures.nameFor).find(Boolean);
 
@@ -32,8 +35,11 @@ export function pairEntry(
   back: Side,
   pictures: PictureSet
 ): Entry {
-  const isTurned = !back.text && front.text && pictureOn(back, pictures);
-  const [asked, answered] = isTurned ? [back, front] : [front, back];
+  if (!hasMedia(front) && !hasMedia(back)) {
+    return { row, card: { prompt: front.text, answer: back.text } };
+  }
+  const isReversed = !back.text && front.text && pictureOn(back, pictures);
+  const [asked, answered] = isReversed ? [back, front] : [front, back];
   const card: FoundCard = { prompt: asked.text, answer: answered.text };
   const imageUri = pictureOn(asked, pictures);
   if (imageUri) Object.assign(card, { mode: 'picture', imageUri });

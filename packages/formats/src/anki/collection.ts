@@ -1,6 +1,5 @@
 import { MAX_CARDS, MAX_UNPACKED_BYTES } from '../limits';
 import { checkCardCount, Refused } from '../outcome';
-import { Budget } from '../unpack/budget';
 import type { Pacer } from '../work';
 import type { Database, OpenDatabase } from './database';
 import {
@@ -24,7 +23,6 @@ export interface AnkiCard {
   deck: string;
 }
 
-const CARDS_A_QUERY = 500;
 /** In a database's header: 2 means write-ahead logging, which memory lacks. */
 const JOURNAL_BYTES = [18, 20] as const;
 const CATALOGUE_TABLES = ['notetypes', 'fields', 'templates', 'decks'];
@@ -58,54 +56,59 @@ async function storedTables(database: Database): Promise<Set<unknown>> {
   );
 }
 
+/** Applies the limits before any row is loaded. A note counts once per card. */
+async function checkCollectionSize(database: Database): Promise<void> {
+  const [[cardCount, textBytes] = []] = await database.query(
+    `SELECT count(*), total(octet_length(flds))
+     FROM (SELECT nid FROM cards LIMIT ${MAX_CARDS + 1})
+     LEFT JOIN notes ON notes.id = nid`
+  );
+  checkCardCount(Number(cardCount));
+  if (Number(textBytes) > MAX_UNPACKED_BYTES) {
+    throw new Refused('unpacks-too-big');
+  }
+}
+
 async function readCards(
   database: Database,
   pacer: Pacer
 ): Promise<AnkiCard[]> {
   const tables = await storedTables(database);
-  const has = (name: string): boolean => tables.has(name);
-  const isModern = CATALOGUE_TABLES.every(has);
-  if (!has('cards') || !has('notes') || !(isModern || has('col'))) {
+  const hasTable = (name: string): boolean => tables.has(name);
+  const isModern = CATALOGUE_TABLES.every(hasTable);
+  if (
+    !hasTable('cards') ||
+    !hasTable('notes') ||
+    !(isModern || hasTable('col'))
+  ) {
     throw new Refused('damaged');
   }
-  const counted = await database.query(
-    `SELECT count(*) FROM (SELECT 1 FROM cards LIMIT ${MAX_CARDS + 1})`
-  );
-  const count = Number(counted[0]?.[0]);
-  checkCardCount(count);
+  await checkCollectionSize(database);
 
   const readCatalogue = isModern ? readTableCatalogue : readJsonCatalogue;
   const { noteTypes, deckNames } = await readCatalogue(database);
-  const models = new Map<unknown, Model>();
-  // A note counts once for each of its cards.
-  const text = new Budget(MAX_UNPACKED_BYTES);
-  const cards: AnkiCard[] = [];
+  // `odid` is the original deck of a card that is in a filtered deck.
+  const rows = await database.query(
+    `SELECT nid, ord, CASE WHEN odid THEN odid ELSE did END, mid, flds
+     FROM cards LEFT JOIN notes ON notes.id = nid`
+  );
 
-  for (let offset = 0; offset < count; offset += CARDS_A_QUERY) {
-    // A card in a filtered deck has its home in `odid`.
-    const rows = await database.query(
-      `SELECT nid, ord, deck, mid, flds FROM (
-         SELECT nid, ord, CASE WHEN odid THEN odid ELSE did END AS deck
-         FROM cards ORDER BY id LIMIT ${CARDS_A_QUERY} OFFSET ${offset}
-       ) LEFT JOIN notes ON notes.id = nid`
-    );
-    for (const [noteId, ord, deckId, typeId, fields] of rows) {
-      const model =
-        models.get(typeId) ??
-        compile(noteTypes.get(String(typeId)) ?? PLAIN_PAIR);
+  const models = new Map<unknown, Model>();
+  const cards: AnkiCard[] = [];
+  await pacer.each(rows, 0.8, ([noteId, ord, deckId, typeId, fields]) => {
+    let model = models.get(typeId);
+    if (!model) {
+      model = compile(noteTypes.get(String(typeId)) ?? PLAIN_PAIR);
       models.set(typeId, model);
-      const html = String(fields ?? '');
-      text.spend(html.length);
-      cards.push({
-        noteId: Number(noteId),
-        model,
-        values: html.split('\x1F'),
-        ord: Number(ord),
-        deck: deckNames.get(String(deckId)) ?? '',
-      });
     }
-    await pacer.reach(0.4 + (0.4 * cards.length) / count);
-  }
+    cards.push({
+      noteId: Number(noteId),
+      model,
+      values: String(fields ?? '').split('\x1F'),
+      ord: Number(ord),
+      deck: deckNames.get(String(deckId)) ?? '',
+    });
+  });
   return cards.sort((a, b) => a.noteId - b.noteId || a.ord - b.ord);
 }
 

@@ -277,6 +277,15 @@ describe('refusals', () => {
       'too-many-cards',
       { notes: Array(MAX_CARDS + 1).fill(CAT) },
     ],
+    [
+      'a 1 MB note shared by 60 cards',
+      'unpacks-too-big',
+      {
+        notes: Array(60).fill(CAT),
+        sql: `UPDATE cards SET nid = (SELECT min(id) FROM notes);
+          UPDATE notes SET flds = hex(zeroblob(500000)) WHERE id IN (SELECT nid FROM cards)`,
+      },
+    ],
     ['5 GB of zstd', 'unpacks-too-big', frame(17, 40_000, 2 ** 17)],
     ['a 1 GB zstd window', 'unpacks-too-big', frame(30, 1, 1)],
     ['one-byte zstd blocks', 'damaged', frame(23, 40_000, 1)],

@@ -19,8 +19,8 @@ import { ProNotice } from './pro-notice';
 import { ScanDrawing } from './scan-drawing';
 import { MAX_PDF_MB, type Picker, type ScanSource } from './use-scan-source';
 
-/** In a shorter window, the intro would push the pickers out of view. */
-const MIN_HEIGHT_FOR_INTRO = 720;
+/** In a shorter window, the drawing would push the pickers out of view. */
+const MIN_HEIGHT_FOR_DRAWING = 720;
 
 interface ScanStartProps {
   source: ScanSource;
@@ -31,7 +31,7 @@ export function ScanStart({ source, notice }: ScanStartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const showsIntro = height >= MIN_HEIGHT_FOR_INTRO * textScale();
+  const showsDrawing = height >= MIN_HEIGHT_FOR_DRAWING * textScale();
   const renderSpinner = (picker: Picker): ReactNode =>
     source.busy === picker ? (
       <ActivityIndicator
@@ -55,22 +55,17 @@ export function ScanStart({ source, notice }: ScanStartProps): ReactNode {
       }
     >
       <ProNotice />
-      {showsIntro && (
-        <Box tw="grow items-center justify-center gap-1 px-2 pb-2">
-          <ScanDrawing />
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="lead"
-            tw="pt-4 text-center"
-          >
+      <Box tw="grow items-center justify-center gap-4 px-2">
+        {showsDrawing && <ScanDrawing />}
+        <Box tw="gap-1">
+          <Text role="heading" aria-level={2} variant="lead" tw="text-center">
             {t('ai.scan.pitch')}
           </Text>
           <Text variant="detail" color="muted" tw="text-center">
             {t('ai.scan.about')}
           </Text>
         </Box>
-      )}
+      </Box>
       <Group>
         <Row
           icon={Images}
