@@ -19,13 +19,20 @@ const BLANK = /_{3,}/g;
 const LOOSE_BLANK = /_{2,}|\[(?:blank|gap|\.{3}|…)\]|\{+(?:blank|gap)\}+/gi;
 const LIST_SEPARATORS = ['\n', '|', ';', ', ', ' / ', ','];
 
-/** The first of these columns that the row has. */
-export function cellIn(cells: Cells, columns: readonly number[]): string {
-  for (const at of columns) {
-    const cell = cells[at];
+/** The trimmed value of the first of `columns` that the row has. */
+function findCell(
+  cells: Cells,
+  columns: readonly number[]
+): string | undefined {
+  for (const index of columns) {
+    const cell = cells[index];
     if (cell !== undefined) return cell.trim();
   }
-  return '';
+  return undefined;
+}
+
+export function getCell(cells: Cells, columns: readonly number[]): string {
+  return findCell(cells, columns) ?? '';
 }
 
 /** A list, spread over several columns or held in one. */
@@ -64,27 +71,23 @@ function applyMode(card: FoundCard, name: string): void {
   }
 }
 
-function hasAnyColumn(cells: Cells, columns: readonly number[]): boolean {
-  return columns.some((index) => cells[index] !== undefined);
-}
-
 /** A JSON item with no prompt or answer key falls back to its other keys. */
-function readSides(cells: Cells, layout: Layout): string[] {
-  const { prompt, answer, spare } = layout;
-  return hasAnyColumn(cells, prompt) || hasAnyColumn(cells, answer)
-    ? [cellIn(cells, prompt), cellIn(cells, answer)]
-    : spare.flatMap((index) => cells[index]?.trim() ?? []);
+function readSides(cells: Cells, layout: Layout): FoundCard {
+  const prompt = findCell(cells, layout.prompt);
+  const answer = findCell(cells, layout.answer);
+  if (prompt !== undefined || answer !== undefined) {
+    return { prompt: prompt ?? '', answer: answer ?? '' };
+  }
+  const values = layout.spare.flatMap((index) => cells[index]?.trim() ?? []);
+  return { prompt: values[0] ?? '', answer: values[1] ?? '' };
 }
 
-export function rowCard(cells: Cells, layout: Layout): FoundCard {
-  const [prompt = '', answer = ''] = readSides(cells, layout);
-  const card: FoundCard = {
-    prompt: prompt.includes(GAP) ? prompt.replace(BLANK, GAP) : prompt,
-    answer,
-  };
-  const hint = cellIn(cells, layout.hint);
+export function readRowCard(cells: Cells, layout: Layout): FoundCard {
+  const card = readSides(cells, layout);
+  if (card.prompt.includes('_')) card.prompt = card.prompt.replace(BLANK, GAP);
+  const hint = getCell(cells, layout.hint);
   if (hint && hint !== card.prompt && hint !== card.answer) card.hint = hint;
-  const explanation = cellIn(cells, layout.explanation);
+  const explanation = getCell(cells, layout.explanation);
   if (explanation) card.explanation = explanation;
 
   if (layout.choice.length + layout.distractor.length > 0) {
@@ -98,6 +101,6 @@ export function rowCard(cells: Cells, layout: Layout): FoundCard {
     const pairs = pairsIn(cells, layout);
     if (pairs.length > 0) Object.assign(card, { pairs, answer: '' });
   }
-  if (layout.mode.length > 0) applyMode(card, cellIn(cells, layout.mode));
+  if (layout.mode.length > 0) applyMode(card, getCell(cells, layout.mode));
   return card;
 }

@@ -9,7 +9,7 @@ import type { DraftNotice, Entry, ImportSource } from '../drafts/types';
 import { checkCardCount } from '../outcome';
 import { layoutOf, widthOf, withSides, type Layout } from './layout';
 import { firstPlace, withOptionAsAnswer } from './quiz-answer';
-import { cellIn, rowCard } from './row-card';
+import { getCell, readRowCard } from './row-card';
 import { isFilled, type Row, type Table } from './table';
 
 /** For a table whose cells are not plain text. */
@@ -18,31 +18,34 @@ export interface Markup {
   noticesFor(cell: string): readonly DraftNotice[];
 }
 
-function entryReader(
+function createEntryReader(
   table: Table,
   layout: Layout,
   markup?: Markup
 ): (row: Row) => Entry[] {
   const isQuiz = layout.choice.length > 0;
-  const byIndex = /index/i.test(cellIn(table.header ?? [], layout.answer));
+  const byIndex = /index/i.test(getCell(table.header ?? [], layout.answer));
   const first = isQuiz
     ? (firstPlace(
         table.rows
-          .filter(({ cells }) => cellIn(cells, layout.answer).length === 1)
-          .map(({ cells }) => rowCard(cells, layout))
+          .filter(({ cells }) => getCell(cells, layout.answer).length === 1)
+          .map(({ cells }) => readRowCard(cells, layout))
       ) ?? (byIndex ? 0 : undefined))
     : undefined;
 
   return ({ line, cells, cutOff }) => {
-    const card = rowCard(markup ? cells.map(markup.toText) : cells, layout);
+    const card = readRowCard(markup ? cells.map(markup.toText) : cells, layout);
     const problem = cutOff ? 'cut-off' : undefined;
     const notices = markup?.noticesFor(
-      cellIn(cells, layout.prompt) + cellIn(cells, layout.answer)
+      getCell(cells, layout.prompt) + getCell(cells, layout.answer)
     );
-    const cards = hasCloze(card.prompt)
-      ? clozeCards(card.prompt, card.explanation ?? card.answer)
-      : [isQuiz ? withOptionAsAnswer(card, first) : card];
-    return cards.map((each) => ({ row: line, card: each, problem, notices }));
+    if (hasCloze(card.prompt)) {
+      return clozeCards(card.prompt, card.explanation ?? card.answer).map(
+        (gapCard) => ({ row: line, card: gapCard, problem, notices })
+      );
+    }
+    const resolvedCard = isQuiz ? withOptionAsAnswer(card, first) : card;
+    return [{ row: line, card: resolvedCard, problem, notices }];
   };
 }
 
@@ -55,7 +58,7 @@ export function tableSource(table: Table, markup?: Markup): ImportSource {
     answer: layout.answer[0] ?? 1,
   };
   const subdeckOf = (row: Row): string =>
-    row.subdeck ?? cellIn(row.cells, layout.subdeck);
+    row.subdeck ?? getCell(row.cells, layout.subdeck);
 
   const width = widthOf(table);
   const hasChoice = Math.max(sides.prompt, sides.answer) < width;
@@ -78,7 +81,7 @@ export function tableSource(table: Table, markup?: Markup): ImportSource {
       count: rows.length,
       reader(options) {
         const chosen = withSides(layout, options.columns ?? sides);
-        const read = entryReader(table, chosen, markup);
+        const read = createEntryReader(table, chosen, markup);
         const isTaken = subdeckFilter(options);
         return (index) => {
           const row = rows[index];

@@ -1,8 +1,8 @@
-import { Box, Icon, Press, Text, useTheme } from '@earnstile/ui';
+import { Box, Icon, Press, Text } from '@earnstile/ui';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { useFormats } from '../../shell/locale';
 
 interface PhotoThumbnailProps {
@@ -17,17 +17,18 @@ export function PhotoThumbnail({
   onRemove,
 }: PhotoThumbnailProps): ReactNode {
   const { t } = useTranslation();
-  const { tw } = useTheme();
   const formats = useFormats();
   return (
     <Box tw="w-1/3 p-1">
-      <Image
-        source={{ uri }}
-        // Android would otherwise decode each data URI at its full size.
-        resizeMethod="resize"
-        aria-label={t('ai.photos.page', { number: pageNumber })}
-        style={tw('aspect-3/4 w-full rounded-md border border-line')}
-      />
+      <Box tw="aspect-3/4 overflow-hidden rounded-md border border-line">
+        <Image
+          source={{ uri }}
+          // Android would otherwise decode each data URI at its full size.
+          resizeMethod="resize"
+          aria-label={t('ai.photos.page', { number: pageNumber })}
+          style={StyleSheet.absoluteFill}
+        />
+      </Box>
       <Box
         aria-hidden
         tw="absolute bottom-2.5 start-2.5 rounded-sm border border-line bg-card px-2"
