@@ -20,7 +20,17 @@ export function IdeaStep({ onNext }: StepProps): ReactNode {
   const { locale } = useTheme();
   return (
     <NightScreen
-      footer={<Button label={t('common.continue')} onPress={() => onNext()} />}
+      footer={
+        <>
+          <Button label={t('common.continue')} onPress={() => onNext()} />
+          <Button
+            size="sm"
+            variant="ghost"
+            label={t('backup.restore.title')}
+            onPress={() => router.push('/settings/restore')}
+          />
+        </>
+      }
     >
       <Box tw="flex-row items-center gap-2 pt-2">
         <Logo size={30} />

@@ -11,6 +11,7 @@ import { useApp } from '../../store';
 import { CalendarDay } from './calendar-day';
 import { DateAxis } from './chart/date-axis';
 import { Legend } from './chart/legend';
+import { useDateRange } from './use-date-range';
 import type { RecentDays } from './use-recent-days';
 
 const isInStreak = (day?: Day): boolean =>
