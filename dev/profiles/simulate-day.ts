@@ -33,13 +33,20 @@ interface DayOptions {
 }
 
 function buyTickets(simulator: UsageSimulator, locks: readonly Lock[]): void {
-  const targets = locks.flatMap((lock) => lock.targets);
+  const candidates = locks.flatMap((lock) =>
+    lock.targets.map((target) => ({ lock, target }))
+  );
   let ticketCount = 0;
-  for (const target of shuffle(targets, simulator.random)) {
+  for (const { lock, target } of shuffle(candidates, simulator.random)) {
     const { profile } = simulator;
     if (profile.wallet <= RESERVED_MINUTES) return;
     if (ticketCount === MAX_TICKETS_PER_ROUND) return;
-    const change = buyTicket({ profile, locks }, target, simulator.createId());
+    // Generated locks share no target, so the other locks cannot affect the result.
+    const change = buyTicket(
+      { profile, locks: [lock] },
+      target,
+      simulator.createId()
+    );
     const ticket = change?.profile?.tickets.at(-1);
     if (!ticket) continue;
     ticketCount += 1;
@@ -60,7 +67,7 @@ export function simulateDay(
   const roundInterval = ACTIVE_DURATION / roundCount;
   simulator.advanceClockTo(Math.min(dayStart, deadline));
 
-  // Dealing is linear in the deck size, so it runs once per deck and day.
+  // Dealing is expensive, so it runs once per deck and day.
   const queueLength =
     Math.ceil(roundCount / DECKS_PER_DAY) * lock.cardsPerRound;
   const cardQueues = shuffle(decks, random)
