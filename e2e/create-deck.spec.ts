@@ -5,6 +5,7 @@ import {
   PNG,
   REVERSED,
 } from '@earnstile/formats/test/anki-package';
+import type { Route } from '@playwright/test';
 import { expect, test } from './support';
 import {
   createCsvFile,
@@ -188,4 +189,22 @@ test('a refused file gets a message that names the cause', async ({
     await importFile(page, file);
     await expect(page.getByRole('alert')).toContainText(expectedMessage);
   }
+});
+
+test('a cancelled import never opens the review', async ({ page, phone }) => {
+  await phone.start({ path: '/create' });
+  // Stalls the import by holding back the requests for the readers' chunks.
+  const pendingRoutes: Route[] = [];
+  await page.route('**/*', (route) => pendingRoutes.push(route));
+  await importFile(page, createCsvFile(2));
+  await expect(
+    page.getByRole('progressbar', { name: 'Reading your cards' })
+  ).toBeVisible();
+  await getButton(page, 'Cancel').click();
+  await Promise.all(pendingRoutes.map((route) => route.continue()));
+  await page.unrouteAll();
+
+  // A review of the cancelled file would add its two rows to the DOM.
+  await importFile(page, createCsvFile(1));
+  await expect(page.getByTestId('draft')).toHaveCount(1);
 });

@@ -55,6 +55,18 @@ test('search filters the cards until it is cancelled', async ({
   await expect(page.getByTestId('card-row')).toHaveCount(2);
 });
 
+test('the search field stays in view when focused in a scrolled list', async ({
+  page,
+  phone,
+}) => {
+  await phone.start({ path: DECK_PATH, decks: [{ cards: 30 }] });
+  const searchField = getTextbox(page, 'Search cards');
+  await page.getByTestId('card-row').first().waitFor();
+  await searchField.evaluate((input) => input.scrollIntoView());
+  await searchField.click();
+  await expect(getButton(page, 'Cancel')).toBeInViewport();
+});
+
 test('a renamed deck keeps its title after a restart', async ({
   page,
   phone,

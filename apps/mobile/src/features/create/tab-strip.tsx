@@ -1,9 +1,12 @@
-import { Box, Icon, Press, Text, useTheme } from '@earnstile/ui';
+import { Box, Icon, Press, Text, textScale, useTheme } from '@earnstile/ui';
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { CREATE_TABS, type CreateTab } from './tabs';
+
+/** Five tabs fit in 360 points. With less width or larger text, they scroll. */
+const MIN_TAB_WIDTH = 70;
 
 const iconFrame = cva(
   'h-11 w-14 items-center justify-center rounded-lg border',
@@ -19,17 +22,17 @@ interface TabStripProps {
   onChange: (tab: CreateTab) => void;
 }
 
-/** All five tabs fit from a width of 360; below that the strip scrolls. */
 export function TabStrip({ selectedTab, onChange }: TabStripProps): ReactNode {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const tabWidth = Math.round(MIN_TAB_WIDTH * textScale());
   return (
     <Box>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={tw('grow px-2.5 pb-1')}
+        contentContainerStyle={tw('grow px-1 pb-1')}
       >
         <Box role="tablist" tw="grow flex-row">
           {CREATE_TABS.map((tab) => {
@@ -39,14 +42,14 @@ export function TabStrip({ selectedTab, onChange }: TabStripProps): ReactNode {
                 key={tab.label}
                 role="tab"
                 aria-selected={selected}
-                tw="w-17 grow items-center gap-1"
+                tw={`w-[${tabWidth}px] grow items-center gap-1`}
                 onPress={() => onChange(tab)}
               >
                 <Box tw={iconFrame({ selected })}>
                   <Icon glyph={tab.icon} color={selected ? 'page' : 'ink'} />
                 </Box>
                 <Text
-                  variant="tab"
+                  variant="caption"
                   color={selected ? 'ink' : 'muted'}
                   tw="text-center"
                 >

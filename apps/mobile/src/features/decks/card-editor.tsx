@@ -50,7 +50,7 @@ export function CardEditor({ deck, cards, card }: CardEditorProps): ReactNode {
       {!card && (
         <Button
           variant="outline"
-          tw="shrink grow px-2"
+          tw="shrink grow basis-44 px-2"
           label={t('decks.card.saveAndAdd')}
           disabled={editor.busy}
           onPress={() => editor.save('add-another')}

@@ -1,19 +1,27 @@
 import { Box, useTheme } from '@earnstile/ui';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 
-/** A new filter or search must not scroll the list after a row that stayed. */
-const STAY_PUT = { disabled: true };
+/** Anchoring would change the scroll offset whenever a filter changes `data`. */
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 const Gap = (): ReactNode => <Box tw="h-2.5" />;
 
-/** A list of any length that fills a screen, drawing only the rows in view. */
-export function CardList<Item>(props: FlashListProps<Item>): ReactNode {
+interface CardListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** A full-screen virtualised list. */
+export function CardList<Item>(props: CardListProps<Item>): ReactNode {
   const { tw } = useTheme();
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={STAY_PUT}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={tw('px-5 pb-3')}
       ItemSeparatorComponent={Gap}
       {...props}

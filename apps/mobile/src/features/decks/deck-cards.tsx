@@ -14,10 +14,17 @@ import {
   Segmented,
   TextField,
 } from '@earnstile/ui';
+import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useApp, useCollection } from '../../store';
@@ -47,6 +54,7 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
   const reviews = useMemo(() => reviewsByCard(stored ?? []), [stored]);
   const [filter, setFilter] = useState<Standing | 'all'>('all');
   const [previewed, setPreviewed] = useState<Card | null>(null);
+  const listRef = useRef<FlashListRef<Card>>(null);
   const [isSearching, setIsSearching] = useState(false);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
@@ -58,6 +66,11 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
       ),
     [cards, query, filter, reviews, today]
   );
+
+  function startSearch(): void {
+    setIsSearching(true);
+    listRef.current?.scrollToTop({ animated: false });
+  }
 
   function cancelSearch(): void {
     Keyboard.dismiss();
@@ -81,7 +94,7 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
           returnKeyType="search"
           value={searchText}
           onChangeText={setSearchText}
-          onFocus={() => setIsSearching(true)}
+          onFocus={startSearch}
           trailing={
             isSearching && (
               <IconButton
@@ -110,6 +123,7 @@ export function DeckCards({ deck, cards }: DeckCardsProps): ReactNode {
   return (
     <>
       <CardList
+        ref={listRef}
         data={matchingCards}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}

@@ -1,5 +1,5 @@
 import { limitOnSaving, type Deck } from '@earnstile/core';
-import { Box, Button, EmptyState, IconButton, Loading } from '@earnstile/ui';
+import { Box, Button, EmptyState, Loading } from '@earnstile/ui';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Lock from 'lucide-react-native/icons/lock';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -41,9 +41,9 @@ export function DeckDetail({ deck }: { deck: Deck }): ReactNode {
     </>
   ) : (
     <Box tw="flex-row flex-wrap gap-2">
-      {own && <Button variant="outline" tw="grow" {...addCard} />}
+      {own && <Button variant="outline" tw="shrink grow" {...addCard} />}
       <Button
-        tw="shrink grow basis-32"
+        tw="shrink grow"
         icon={needsPro ? Lock : GraduationCap}
         label={t(needsPro ? 'decks.studyWithPro' : 'common.study')}
         onPress={() =>

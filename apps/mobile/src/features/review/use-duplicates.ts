@@ -1,5 +1,5 @@
 import type { Draft, Duplicate } from '@earnstile/formats';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useLoaded } from '../../shell/use-loaded';
 import { useStore } from '../../store';
 import type { DraftTools } from './revise';
@@ -7,8 +7,8 @@ import type { DraftTools } from './revise';
 export type Duplicates = ReadonlyMap<string, Duplicate>;
 
 /**
- * The drafts that repeat an earlier one, or a card of the deck they will join.
- * That deck is read once: as they are saved, they would all turn up in it.
+ * Finds the `drafts` that repeat an earlier draft or a card of `deckId`. The
+ * deck is read only once, or saving would mark every draft as a duplicate.
  */
 export function useDuplicates(
   tools: DraftTools,
@@ -22,8 +22,10 @@ export function useDuplicates(
       [store, deckId]
     )
   );
+  // Deferred, so that the list paints before thousands of drafts are compared.
+  const deferredDrafts = useDeferredValue(drafts);
   return useMemo(
-    () => tools.findDuplicates(drafts, deckCards),
-    [tools, drafts, deckCards]
+    () => tools.findDuplicates(deferredDrafts, deckCards),
+    [tools, deferredDrafts, deckCards]
   );
 }
