@@ -39,17 +39,25 @@ export function parseCollection<Name extends CollectionName>(
     .parse(items) as unknown as Collections[Name];
 }
 
-/** Brings a snapshot up to today's format and checks it. Throws if damaged. */
-export function migrateSnapshot(
+/** Converts `raw` to `FORMAT_VERSION` without validating it. */
+export function applyMigrations(
   raw: RawSnapshot,
   migrations = MIGRATIONS
-): Snapshot {
-  const { profile, collections } = migrations
+): RawSnapshot {
+  return migrations
     .slice(raw.version - 1)
     .reduce(
       (older, step) => ({ ...step(older), version: older.version + 1 }),
       raw
     );
+}
+
+/** Converts `raw` to `FORMAT_VERSION` and validates it. Throws if it is invalid. */
+export function migrateSnapshot(
+  raw: RawSnapshot,
+  migrations = MIGRATIONS
+): Snapshot {
+  const { profile, collections } = applyMigrations(raw, migrations);
   return {
     profile: profileSchema.parse(profile),
     collections: Object.fromEntries(

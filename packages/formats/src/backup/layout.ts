@@ -6,12 +6,16 @@ export const BACKUP_EXTENSION = 'earnstile-backup';
 /** The first entry of the zip: the format, and a checksum of every other entry. */
 export const INDEX_ENTRY = 'earnstile-backup.json';
 export const PROFILE_ENTRY = 'profile.json';
-export const COLLECTIONS_FOLDER = 'collections/';
+export const COLLECTIONS_DIRECTORY = 'collections/';
 export const COLLECTION_EXTENSION = '.json';
-export const PICTURES_FOLDER = 'pictures/';
+export const PICTURES_DIRECTORY = 'pictures/';
+
+export function isPictureEntry(entry: string): boolean {
+  return entry.startsWith(PICTURES_DIRECTORY);
+}
 
 /** A zip has checksums of its own, but fflate does not compare them. */
-export function checksumOf(bytes: Uint8Array): number {
+export function computeChecksum(bytes: Uint8Array): number {
   return crc32(bytes) >>> 0;
 }
 
@@ -22,7 +26,7 @@ export class BackupSize {
 
   add(entry: string, bytes: number): void {
     this.all += bytes;
-    if (!entry.startsWith(PICTURES_FOLDER)) this.text += bytes;
+    if (!isPictureEntry(entry)) this.text += bytes;
   }
 
   get fits(): boolean {

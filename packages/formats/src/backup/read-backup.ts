@@ -1,21 +1,27 @@
 import {
+  applyMigrations,
   FORMAT_VERSION,
-  migrateSnapshot,
   NO_ENTITLEMENT,
+  parseCollection,
+  profileSchema,
+  type CollectionName,
+  type RawSnapshot,
   type Snapshot,
 } from '@earnstile/core';
-import { strFromU8, unzipSync, type Unzipped } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import { z } from 'zod';
 import { MAX_BACKUP_BYTES } from '../limits';
 import type { Outcome } from '../outcome';
 import { hasSignature } from '../signature';
+import { Pacer } from '../work';
 import {
   BackupSize,
-  checksumOf,
+  computeChecksum,
   COLLECTION_EXTENSION,
-  COLLECTIONS_FOLDER,
+  COLLECTIONS_DIRECTORY,
   INDEX_ENTRY,
-  PICTURES_FOLDER,
+  isPictureEntry,
+  PICTURES_DIRECTORY,
   PROFILE_ENTRY,
 } from './layout';
 
@@ -33,6 +39,8 @@ type BackupOutcome = Outcome<{ backup: Backup }, BackupRefusal>;
 /** Where a zip names its first entry. */
 const FIRST_NAME_AT = 30;
 
+const BATCH_SIZE = 500;
+
 const versionedSchema = z.object({ format: z.int().positive() });
 const indexSchema = z.object({ checksums: z.record(z.string(), z.int()) });
 const listSchema = z.array(z.unknown());
@@ -42,13 +50,13 @@ const refuse = (reason: BackupRefusal): BackupOutcome => ({
   reason,
 });
 
-function fromJson(bytes: Uint8Array | undefined): unknown {
+function decodeJson(bytes: Uint8Array | undefined): unknown {
   if (!bytes) throw new Error('An entry of the backup is missing.');
   return JSON.parse(strFromU8(bytes));
 }
 
 /** What the zip's directory says against unpacking it, if anything. */
-function inspect(bytes: Uint8Array): BackupRefusal | null {
+function checkDirectory(bytes: Uint8Array): BackupRefusal | null {
   if (bytes.length > MAX_BACKUP_BYTES) return 'too-big';
   let ours = hasSignature(bytes, INDEX_ENTRY, FIRST_NAME_AT);
   let listed = false;
@@ -71,46 +79,77 @@ function inspect(bytes: Uint8Array): BackupRefusal | null {
   return unpacked.fits ? null : 'too-big';
 }
 
-function interpret(entries: Unzipped): BackupOutcome {
-  const index = fromJson(entries[INDEX_ENTRY]);
+/** Like `migrateSnapshot`, but yields through `pacer` between batches of items. */
+async function parseSnapshot(
+  raw: RawSnapshot,
+  pacer: Pacer
+): Promise<Snapshot> {
+  const migrated = applyMigrations(raw);
+  const collections: Record<string, unknown[]> = {};
+  for (const [name, items] of Object.entries(migrated.collections)) {
+    const parsedItems: unknown[] = [];
+    for (let start = 0; start < items.length; start += BATCH_SIZE) {
+      const batch = items.slice(start, start + BATCH_SIZE);
+      parsedItems.push(...parseCollection(name as CollectionName, batch));
+      await pacer.reach();
+    }
+    collections[name] = parsedItems;
+  }
+  return {
+    profile: profileSchema.parse(migrated.profile),
+    collections: collections as Snapshot['collections'],
+  };
+}
+
+async function unpackBackup(file: Uint8Array): Promise<BackupOutcome> {
+  const unzipEntry = (entry: string): Uint8Array | undefined =>
+    unzipSync(file, { filter: ({ name }) => name === entry })[entry];
+  const index = decodeJson(unzipEntry(INDEX_ENTRY));
   const { format: version } = versionedSchema.parse(index);
   if (version > FORMAT_VERSION) return refuse('newer-version');
 
+  // Pictures can number thousands and need no inflating, so one pass reads them all.
+  const pictureEntries = unzipSync(file, {
+    filter: ({ name }) => isPictureEntry(name),
+  });
+  const pacer = new Pacer({});
   let profile: object | undefined;
   const collections: Record<string, unknown[]> = {};
   const pictures = new Map<string, Uint8Array>();
   const { checksums } = indexSchema.parse(index);
   for (const [entry, checksum] of Object.entries(checksums)) {
-    const bytes = entries[entry];
-    if (!bytes || checksumOf(bytes) !== checksum) return refuse('damaged');
+    const bytes = isPictureEntry(entry)
+      ? pictureEntries[entry]
+      : unzipEntry(entry);
+    await pacer.reach();
+    if (!bytes || computeChecksum(bytes) !== checksum) return refuse('damaged');
     if (entry === PROFILE_ENTRY) {
-      profile = z.looseObject({}).parse(fromJson(bytes));
-    } else if (entry.startsWith(PICTURES_FOLDER)) {
-      pictures.set(entry.slice(PICTURES_FOLDER.length), bytes);
+      profile = z.looseObject({}).parse(decodeJson(bytes));
+    } else if (isPictureEntry(entry)) {
+      pictures.set(entry.slice(PICTURES_DIRECTORY.length), bytes);
     } else {
       const name = entry.slice(
-        COLLECTIONS_FOLDER.length,
+        COLLECTIONS_DIRECTORY.length,
         -COLLECTION_EXTENSION.length
       );
-      collections[name] = listSchema.parse(fromJson(bytes));
+      collections[name] = listSchema.parse(decodeJson(bytes));
     }
   }
-  const snapshot = migrateSnapshot({
-    version,
-    profile: { ...profile, entitlement: NO_ENTITLEMENT },
-    collections,
-  });
+  const snapshot = await parseSnapshot(
+    {
+      version,
+      profile: { ...profile, entitlement: NO_ENTITLEMENT },
+      collections,
+    },
+    pacer
+  );
   return { ok: true, backup: { snapshot, pictures } };
 }
 
-/** Unpacks and checks a whole backup. Bad input never throws. */
-export function readBackup(bytes: Uint8Array): BackupOutcome {
-  const refusal = inspect(bytes);
+/** Unpacks and validates the backup in `file`. Invalid input never rejects. */
+export async function readBackup(file: Uint8Array): Promise<BackupOutcome> {
+  const refusal = checkDirectory(file);
   if (refusal) return refuse(refusal);
-  try {
-    return interpret(unzipSync(bytes));
-  } catch {
-    // The zip, JSON and schema libraries each throw errors of their own.
-    return refuse('damaged');
-  }
+  // The zip, JSON and schema libraries each throw their own error types.
+  return unpackBackup(file).catch(() => refuse('damaged'));
 }

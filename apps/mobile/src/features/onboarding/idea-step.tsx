@@ -7,6 +7,7 @@ import {
   ThemeProvider,
   useTheme,
 } from '@earnstile/ui';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RuleTickets } from './rule-tickets';
