@@ -38,3 +38,16 @@ test('the paywall reports the missing Billing and can be closed', async ({
   await getButton(page, 'Back').click();
   await expect(paywall).toBeHidden();
 });
+
+test('the AI tab reports the missing relay and offers the chatbot prompt', async ({
+  page,
+}) => {
+  await page.goto('/create');
+  await page.getByRole('tab', { name: 'AI topic/notes' }).click();
+  await expect(
+    getVisibleText(page, 'AI decks are not set up in this version')
+  ).toBeVisible();
+
+  await getButton(page, 'Use the chatbot prompt').click();
+  await expect(getButton(page, 'Copy prompt')).toBeVisible();
+});
