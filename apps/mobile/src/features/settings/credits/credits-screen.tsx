@@ -10,7 +10,7 @@ const KINDS = Object.keys(CREDITS) as (keyof typeof CREDITS)[];
 
 export function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<Required<Credit> | null>(null);
+  const [selectedCredit, setSelectedCredit] = useState<Credit | null>(null);
   return (
     <PushedScreen title={t('settings.credits.title')} parent="/settings">
       <Banner
@@ -21,18 +21,23 @@ export function CreditsScreen(): ReactNode {
       {KINDS.map((kind) => (
         <Section key={kind} title={t(`settings.credits.${kind}`)}>
           <Group>
-            {CREDITS[kind].map(({ name, notice, licence }) => (
+            {CREDITS[kind].map((credit) => (
               <Row
-                key={name}
-                title={name}
-                detail={notice}
-                onPress={licence && (() => setOpen({ name, notice, licence }))}
+                key={credit.name}
+                title={credit.name}
+                detail={credit.notice}
+                onPress={() => setSelectedCredit(credit)}
               />
             ))}
           </Group>
         </Section>
       ))}
-      {open && <LicenceSheet {...open} onClose={() => setOpen(null)} />}
+      {selectedCredit && (
+        <LicenceSheet
+          {...selectedCredit}
+          onClose={() => setSelectedCredit(null)}
+        />
+      )}
     </PushedScreen>
   );
 }

@@ -3,8 +3,7 @@ import type licences from './licences.json';
 export interface Credit {
   name: string;
   notice: string;
-  /** Absent for a tool of which only the output is shipped. */
-  licence?: keyof typeof licences;
+  licence: keyof typeof licences;
 }
 
 /** Names and legal notices stay as their owners wrote them, in every language. */
@@ -42,21 +41,31 @@ export const CREDITS: Record<'fonts' | 'pictures' | 'words', Credit[]> = {
       licence: 'unicode',
     },
     {
-      name: 'CMU ARCTIC SLT',
-      notice: '© 2003 Carnegie Mellon University',
-      licence: 'arctic',
+      name: 'SVOX Pico',
+      notice: '© 2008-2009 SVOX AG, © 2009 The Android Open Source Project',
+      licence: 'pico',
     },
     {
-      name: 'HTS',
+      name: 'Letícia-F123',
+      notice: '© 2018-2020 Olga Yakovleva, Fernando H. F. Botelho',
+      licence: 'leticia',
+    },
+    {
+      name: 'HTS Voice NIT ATR503 M001',
       notice:
-        '© 2001-2010 Nagoya Institute of Technology, © 2001-2008 Tokyo Institute of Technology',
-      licence: 'hts',
+        '© 2003-2012 Nagoya Institute of Technology, © 2003-2008 Tokyo Institute of Technology',
+      licence: 'nitech',
     },
     {
       name: 'festvox-ru',
       notice: '© 2005 Nickolay V. Shmyrev',
       licence: 'festvoxRu',
     },
-    { name: 'eSpeak NG', notice: '© 2005-2014 Jonathan Duddington' },
+    {
+      name: 'eSpeak NG',
+      notice:
+        '© 2005-2014 Jonathan Duddington, © 2013-2016 Reece H. Dunn and others',
+      licence: 'espeak',
+    },
   ],
 };

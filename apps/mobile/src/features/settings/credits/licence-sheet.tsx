@@ -7,7 +7,7 @@ import type licences from './licences.json';
 const loadLicences = async (): Promise<typeof licences> =>
   (await import('./licences.json')).default;
 
-interface LicenceSheetProps extends Required<Credit> {
+interface LicenceSheetProps extends Credit {
   onClose: () => void;
 }
 
