@@ -4,7 +4,7 @@ export type Question =
   | 'recognise'
   /** The meaning is shown, with its picture; pick the word. */
   | 'recall'
-  /** The meaning is shown; type the word. */
+  /** The meaning is shown; type the word. Only for words with one translation. */
   | 'spell'
   /** The article and the meaning are shown; type the noun. */
   | 'complete'
@@ -36,11 +36,11 @@ const TOPICS = {
     ['woman', 'recall', 'woman'],
     ['friend', 'recognise', 'handshake'],
     ['family', 'complete'],
-    ['teacher', 'recognise', 'teacher'],
+    ['teacher', 'recognise', 'man-teacher'],
     ['doctor', 'recall', 'health-worker'],
-    ['name', 'spell', 'identification-card'],
+    ['name', 'recall', 'identification-card'],
     ['hand', 'match', 'raised-hand'],
-    ['eye', 'recall', 'eye'],
+    ['eye', 'spell', 'eye'],
   ],
   food: [
     ['water', 'spell', 'droplet'],
@@ -87,7 +87,7 @@ const TOPICS = {
     ['hospital', 'match', 'hospital'],
   ],
   nature: [
-    ['sun', 'recall', 'sun'],
+    ['sun', 'spell', 'sun'],
     ['moon', 'recall', 'crescent-moon'],
     ['star', 'recognise', 'star'],
     ['rain', 'spell', 'cloud-with-rain'],
@@ -112,8 +112,8 @@ const TOPICS = {
   ],
   numbers: [
     ['one', 'recognise', 'keycap-1'],
-    ['two', 'spell', 'keycap-2'],
-    ['three', 'recall', 'keycap-3'],
+    ['two', 'recall', 'keycap-2'],
+    ['three', 'spell', 'keycap-3'],
     ['four', 'deny', 'keycap-4'],
     ['five', 'recall', 'keycap-5'],
     ['six', 'recognise', 'keycap-6'],
@@ -125,7 +125,7 @@ const TOPICS = {
   colours: [
     ['red', 'recall', 'red-circle'],
     ['blue', 'recognise', 'blue-circle'],
-    ['green', 'spell', 'green-circle'],
+    ['green', 'recall', 'green-circle'],
     ['yellow', 'recall', 'yellow-circle'],
     ['black', 'recognise', 'black-circle'],
     ['white', 'match', 'white-circle'],
