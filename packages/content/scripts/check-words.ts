@@ -1,6 +1,6 @@
 /**
- * Looks every word up in CLDR, FreeDict and CC-CEDICT and lists those that
- * none confirms. docs/language-packs.md says what must be on the machine.
+ * Looks up every word in CLDR, FreeDict, CC-CEDICT and Kengdic, and prints the
+ * words that no source confirms. docs/language-packs.md lists the inputs.
  */
 import { CONCEPTS } from '../src/packs/concepts';
 import { PACK_LANGUAGES } from '../src/packs/pack-languages';
@@ -13,79 +13,91 @@ import {
 import { cedict } from './words/cedict';
 import { cldr } from './words/cldr';
 import { freedict } from './words/freedict';
+import { loadKengdic } from './words/kengdic';
 import type { Source } from './words/source';
 
-interface Result {
+interface LanguageResult {
   language: WordLanguage;
-  unconfirmed: string[];
-  /** A control: words that also pass as the translation of their neighbour. */
-  falselyConfirmed: number;
+  unconfirmedWords: string[];
+  /** Negative control: words accepted for the previous concept's meaning. */
+  falsePositiveCount: number;
 }
 
-async function check(
+async function checkLanguage(
   language: WordLanguage,
   sources: Source[]
-): Promise<Result> {
-  const [english, list] = await Promise.all([
+): Promise<LanguageResult> {
+  const [englishList, wordList] = await Promise.all([
     loadWordList('en'),
     loadWordList(language),
   ]);
   const pairs = CONCEPTS.map(({ id }) => ({
-    meaning: wordIn(english, id).text.replace(/^to /, ''),
-    word: wordIn(list, id),
+    meaning: wordIn(englishList, id).text.replace(/^to /, ''),
+    word: wordIn(wordList, id),
   }));
-  const confirms: Source = (meaning, word) =>
+  const isConfirmed: Source = (meaning, word) =>
     sources.some((source) => source(meaning, word));
   return {
     language,
-    unconfirmed: pairs
-      .filter(({ meaning, word }) => !confirms(meaning, word))
+    unconfirmedWords: pairs
+      .filter(({ meaning, word }) => !isConfirmed(meaning, word))
       .map(({ meaning, word }) => `${word.text} (${meaning})`),
-    falselyConfirmed: pairs.filter(({ word }, index) =>
-      confirms(pairs.at(index - 1)?.meaning ?? '', word)
+    falsePositiveCount: pairs.filter(({ word }, index) =>
+      isConfirmed(pairs.at(index - 1)?.meaning ?? '', word)
     ).length,
   };
 }
 
-function summarise(label: string, results: Result[]): void {
-  const total = results.length * CONCEPTS.length;
-  const share = (count: number): string =>
-    `${count} (${((100 * count) / total).toFixed(1)}%)`;
-  const missed = results.flatMap(({ unconfirmed }) => unconfirmed).length;
-  const control = results.reduce(
-    (sum, result) => sum + result.falselyConfirmed,
+function printSummary(label: string, results: LanguageResult[]): void {
+  const wordCount = results.length * CONCEPTS.length;
+  const formatCount = (count: number): string =>
+    `${count} (${((100 * count) / wordCount).toFixed(1)}%)`;
+  const confirmedCount =
+    wordCount - results.flatMap((result) => result.unconfirmedWords).length;
+  const falsePositiveCount = results.reduce(
+    (sum, result) => sum + result.falsePositiveCount,
     0
   );
   console.log(
-    `${label}: of ${total} words, ${share(total - missed)} confirmed; wrongly paired, ${share(control)}`
+    `${label}: ${wordCount} words, ${formatCount(confirmedCount)} confirmed, ${formatCount(falsePositiveCount)} false positives in the control`
   );
 }
 
-async function checkWords(cedictFolder: string | undefined): Promise<void> {
-  if (!cedictFolder)
-    throw new Error('Name the folder of the unpacked cc-cedict package.');
-  const chinese = await cedict(cedictFolder);
-  const results: Result[] = [];
+function isPackResult({ language }: LanguageResult): boolean {
+  return PACK_LANGUAGES.some((code) => code === language);
+}
+
+async function checkWords(args: readonly string[]): Promise<void> {
+  const [cedictDirectory, kengdicPath] = args;
+  if (!cedictDirectory || !kengdicPath) {
+    throw new Error('Usage: check-words <cc-cedict directory> <kengdic.tsv>');
+  }
+  const chineseDictionary = await cedict(cedictDirectory);
+  const dictionaries: Partial<Record<WordLanguage, Source[]>> = {
+    'zh-Hans': [chineseDictionary],
+    'zh-Hant': [chineseDictionary],
+    ko: [loadKengdic(kengdicPath)],
+  };
+  const results: LanguageResult[] = [];
   for (const language of WORD_LANGUAGES.filter((code) => code !== 'en')) {
-    const dictionaries = language.startsWith('zh')
-      ? [chinese]
-      : freedict(language);
-    const result = await check(language, [cldr(language), ...dictionaries]);
+    const result = await checkLanguage(language, [
+      cldr(language),
+      ...(dictionaries[language] ?? freedict(language)),
+    ]);
     results.push(result);
+    const { unconfirmedWords } = result;
     console.log(
-      `${language}: ${result.unconfirmed.length} unconfirmed: ${result.unconfirmed.join(', ')}`
+      `${language}: ${unconfirmedWords.length} unconfirmed: ${unconfirmedWords.join(', ')}`
     );
   }
-  const isPack = ({ language }: Result): boolean =>
-    PACK_LANGUAGES.some((code) => code === language);
-  summarise('Pack languages', results.filter(isPack));
-  summarise(
+  printSummary('Pack languages', results.filter(isPackResult));
+  printSummary(
     'Other languages',
-    results.filter((result) => !isPack(result))
+    results.filter((result) => !isPackResult(result))
   );
 }
 
-checkWords(process.argv[2]).catch((error: Error) => {
+checkWords(process.argv.slice(2)).catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });
