@@ -1,4 +1,8 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioStatus,
+} from 'expo-audio';
 import { playSound } from './sound';
 
 jest.mock('expo-audio', () => ({
@@ -17,9 +21,12 @@ function getLatestPlayer() {
   return jest.mocked(createAudioPlayer).mock.results.at(-1)!.value;
 }
 
-function emitPlaybackFinished(player: { addListener: jest.Mock }) {
+function emitStatus(
+  player: { addListener: jest.Mock },
+  status: Partial<AudioStatus>
+) {
   const [, listener] = player.addListener.mock.calls[0];
-  listener({ didJustFinish: true });
+  listener(status);
 }
 
 it('mixes with other audio and obeys silent mode by default', async () => {
@@ -37,10 +44,21 @@ it('overrides silent mode when playsInSilentMode is set', async () => {
   );
 });
 
+it('starts playback once, when the source has loaded', async () => {
+  await playSound(SOURCE);
+  const player = getLatestPlayer();
+  emitStatus(player, { isLoaded: false });
+  expect(player.play).not.toHaveBeenCalled();
+
+  emitStatus(player, { isLoaded: true });
+  emitStatus(player, { isLoaded: true });
+  expect(player.play).toHaveBeenCalledTimes(1);
+});
+
 it('releases the player when playback finishes', async () => {
   await playSound(SOURCE);
   const player = getLatestPlayer();
-  emitPlaybackFinished(player);
+  emitStatus(player, { didJustFinish: true });
   expect(player.release).toHaveBeenCalledTimes(1);
 });
 
@@ -55,6 +73,6 @@ it('ignores a late finish event from the previous player', async () => {
   await playSound(SOURCE);
   const previousPlayer = getLatestPlayer();
   await playSound(SOURCE);
-  emitPlaybackFinished(previousPlayer);
+  emitStatus(previousPlayer, { didJustFinish: true });
   expect(getLatestPlayer().release).not.toHaveBeenCalled();
 });

@@ -29,11 +29,19 @@ export async function playSound(
   });
   releaseActivePlayer();
   // By default iOS deactivates the session 100 ms after a sound ends, which
-  // would interrupt a following sound that is still loading.
+  // would interrupt a following sound that is just starting.
   const player = createAudioPlayer(source, { keepAudioSessionActive: true });
-  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
-    if (didJustFinish && player === activePlayer) releaseActivePlayer();
-  });
   activePlayer = player;
-  player.play();
+
+  // play() waits for isLoaded, so that a release never aborts a pending play().
+  let hasStarted = false;
+  player.addListener('playbackStatusUpdate', ({ isLoaded, didJustFinish }) => {
+    if (player !== activePlayer) return;
+    if (didJustFinish) {
+      releaseActivePlayer();
+    } else if (isLoaded && !hasStarted) {
+      hasStarted = true;
+      player.play();
+    }
+  });
 }

@@ -4,11 +4,12 @@ import { MPEGDecoder } from 'mpg123-decoder';
 import { CONCEPTS } from './concepts';
 import { PACK_LANGUAGES } from './pack-languages';
 
-const CLIPS = join(__dirname, '../../clips');
-const clipsOf = (language: string) =>
-  CONCEPTS.map(({ id }) => join(CLIPS, language, `${id}.mp3`));
+const CLIPS_DIRECTORY = join(__dirname, '../../clips');
+const CLIP_PATHS = PACK_LANGUAGES.flatMap((language) =>
+  CONCEPTS.map(({ id }) => join(CLIPS_DIRECTORY, language, `${id}.mp3`))
+);
 
-async function measure(path: string) {
+async function measureClip(path: string) {
   const decoder = new MPEGDecoder();
   await decoder.ready;
   const { channelData, sampleRate, errors } = decoder.decode(
@@ -20,35 +21,55 @@ async function measure(path: string) {
   return {
     path,
     errors,
-    seconds: samples.length / sampleRate,
-    decibels: 10 * Math.log10(energy / samples.length),
+    durationSeconds: samples.length / sampleRate,
+    rmsDecibels: 10 * Math.log10(energy / samples.length),
   };
 }
 
-describe('the clips', () => {
-  it.each([...PACK_LANGUAGES])(
-    'of %s decode to an audible word each',
-    async (language) => {
-      const clips = [];
-      for (const path of clipsOf(language)) clips.push(await measure(path));
-      const sound = clips.filter(
-        ({ errors, seconds, decibels }) =>
-          errors.length === 0 && seconds > 0.2 && seconds < 2 && decibels > -30
-      );
-      expect(sound).toEqual(clips);
-    }
-  );
-
-  it('are 1,440 different files, under 6 MB together', () => {
-    const files = readdirSync(CLIPS, { recursive: true, encoding: 'utf8' })
-      .map((name) => join(CLIPS, name))
+describe('clip files', () => {
+  it('exist for every word and for nothing else', () => {
+    const actualPaths = readdirSync(CLIPS_DIRECTORY, {
+      recursive: true,
+      encoding: 'utf8',
+    })
+      .map((name) => join(CLIPS_DIRECTORY, name))
       .filter((path) => statSync(path).isFile());
-    expect(files.sort()).toEqual(PACK_LANGUAGES.flatMap(clipsOf).sort());
+    expect(actualPaths.sort()).toEqual([...CLIP_PATHS].sort());
+  });
+
+  it('have 1,440 distinct contents', () => {
+    const contents = CLIP_PATHS.map((path) => readFileSync(path, 'base64'));
+    expect(new Set(contents).size).toBe(1440);
+  });
+
+  it('total less than 6 MB', () => {
+    const totalBytes = CLIP_PATHS.reduce(
+      (sum, path) => sum + statSync(path).size,
+      0
+    );
+    expect(totalBytes).toBeLessThan(6_000_000);
+  });
+});
+
+describe('every clip', () => {
+  const clips: Awaited<ReturnType<typeof measureClip>>[] = [];
+  beforeAll(async () => {
+    for (const path of CLIP_PATHS) clips.push(await measureClip(path));
+  });
+
+  it('decodes without errors', () => {
+    expect(clips.filter(({ errors }) => errors.length > 0)).toEqual([]);
+  });
+
+  it('is louder than -30 dBFS', () => {
+    expect(clips.filter(({ rmsDecibels }) => rmsDecibels <= -30)).toEqual([]);
+  });
+
+  it('lasts between 0.2 and 2 seconds', () => {
     expect(
-      new Set(files.map((path) => readFileSync(path, 'base64'))).size
-    ).toBe(1440);
-    expect(
-      files.reduce((bytes, path) => bytes + statSync(path).size, 0)
-    ).toBeLessThan(6_000_000);
+      clips.filter(
+        ({ durationSeconds }) => durationSeconds < 0.2 || durationSeconds > 2
+      )
+    ).toEqual([]);
   });
 });

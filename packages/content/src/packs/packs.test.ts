@@ -81,6 +81,17 @@ describe.each(PACK_LANGUAGES.map(packId))(
       ).toEqual([]);
     });
 
+    it('shows the reading on every card whose word has one', () => {
+      for (const { cards, entries } of decks) {
+        const cardsWithoutReading = cards.filter((card, index) => {
+          const { reading } = entries[index]!.word;
+          const displayedText = [card.hint, card.answer, card.pairs?.[0]?.left];
+          return reading && !displayedText.join(' ').includes(reading);
+        });
+        expect(cardsWithoutReading).toEqual([]);
+      }
+    });
+
     it('shows a picture only where the meaning is the question', () => {
       for (const { cards, entries } of decks) {
         expect(
