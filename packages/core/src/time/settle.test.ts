@@ -200,6 +200,14 @@ describe('travel', () => {
     expect(phone.wait(MINUTE).gate().kind).toBe('shut');
   });
 
+  it('west into the previous ISO week refills no pass', () => {
+    travelTo('Asia/Tokyo');
+    const phone = new Phone({ at: '2027-01-04T01:00' });
+    phone.pass();
+    travelTo('America/Los_Angeles');
+    expect(phone.wait(5 * MINUTE).gate()).toMatchObject({ passesLeft: 2 });
+  });
+
   it('east does not end focus', () => {
     travelTo('Europe/London');
     const phone = new Phone();

@@ -26,7 +26,7 @@ const hold = cva(
         true: 'border-accent bg-accent-soft',
         false: 'border-transparent',
       },
-      disabled: { true: 'opacity-60' },
+      disabled: { true: 'opacity-70' },
     },
   }
 );
