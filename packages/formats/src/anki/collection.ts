@@ -106,7 +106,7 @@ async function readCards(
       model,
       values: String(fields ?? '').split('\x1F'),
       ord: Number(ord),
-      deck: deckNames.get(String(deckId)) ?? '',
+      deck: deckNames.get(Number(deckId)) ?? '',
     });
   });
   return cards.sort((a, b) => a.noteId - b.noteId || a.ord - b.ord);

@@ -11,7 +11,7 @@ export interface NoteType {
 /** Note types, and deck names such as `Biology::Cells`, by id. */
 export interface Catalogue {
   noteTypes: Map<string, NoteType>;
-  deckNames: Map<string, string>;
+  deckNames: Map<number, string>;
 }
 
 const CLOZE_KIND = 1;
@@ -50,7 +50,7 @@ export async function readJsonCatalogue(
       ])
     ),
     deckNames: new Map(
-      Object.entries(decks).map(([id, { name }]) => [id, name])
+      Object.entries(decks).map(([id, { name }]) => [Number(id), name])
     ),
   };
 }
@@ -95,7 +95,7 @@ export async function readTableCatalogue(
   }
   const deckNames = new Map(
     decks.map(([id, name]) => [
-      String(id),
+      Number(id),
       String(name).split('\x1F').join('::'),
     ])
   );
