@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { ctx } from 'expo-router/_ctx';
 import type { ReactNode } from 'react';
 import { deviceServices } from './src/device/services';
+import { registerWidgets } from './src/device/widgets';
 import type { Services } from './src/services';
 import { Earnstile } from './src/shell/earnstile';
 
@@ -12,6 +13,7 @@ const relayUrl = process.env.EXPO_PUBLIC_RELAY_URL;
 /** A Blocker, Billing and Notifier adapter are each handed in here. */
 const services: Services = {
   ...deviceServices,
+  widgets: registerWidgets(),
   relay: relayUrl ? createRelayClient(relayUrl) : undefined,
 };
 

@@ -15,7 +15,7 @@ import { createNotifier } from '../stand-ins/notifier';
 const THURSDAY_NOON = new Date(2027, 0, 7, 12).getTime();
 
 /** State is persisted as JSON, so only serialisable state survives a restart. */
-function createDevice() {
+export function createDevice() {
   const storage = new Map<string, string>();
   const createPersistedStore: Keep = (name, initialState) => {
     const store = createStore(() => ({

@@ -1,4 +1,9 @@
-import type { CardEntry, CardLabels, WidgetAnswer } from '@earnstile/core';
+import {
+  WIDGET_LIMITS,
+  type CardEntry,
+  type CardLabels,
+  type WidgetAnswer,
+} from '@earnstile/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -59,11 +64,13 @@ export function CardWidget(props: CardWidgetProps): ReactNode {
         <span className="widget-title">
           <span>{labels.title}</span>
         </span>
-        <span className="widget-prompt" data-long={prompt.length > 28}>
-          <bdi data-testid="widget-prompt">{prompt}</bdi>
-          {card?.hint && <small>{card.hint}</small>}
+        <span
+          className="widget-prompt"
+          data-long={prompt.length > WIDGET_LIMITS.largePromptLength}
+        >
+          <bdi>{prompt}</bdi>
         </span>
-        {card && <small>{answer ? nextCardText : card.deckTitle}</small>}
+        {card && <small>{answer ? nextCardText : card.caption}</small>}
       </button>
       <div className="widget-card-stub" data-testid="widget-choices">
         <CardStub {...props} />

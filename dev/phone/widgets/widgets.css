@@ -1,4 +1,5 @@
 .home-widgets {
+  container-type: inline-size;
   display: grid;
   grid-template-columns: repeat(2, minmax(0, 1fr));
   grid-auto-rows: 164px;
@@ -211,6 +212,18 @@
 .widget-verdict b {
   color: var(--widget-ink);
   font: 16px/1.2 var(--heavy);
+}
+@container (width < 320px) {
+  .widget-card .widget-question {
+    padding-inline-end: 6px;
+  }
+  .widget-card-stub {
+    padding-inline: 6px 8px;
+  }
+  .widget-card .widget-card-stub button,
+  .widget-verdict b {
+    font-size: 12px;
+  }
 }
 
 .widget-focus {

@@ -13,8 +13,10 @@ export const HOURLY_CARD_COUNT = 24;
 
 /** What fits on a medium widget. Lengths are in characters. */
 export const WIDGET_LIMITS = {
-  promptLength: 90,
-  choiceLength: 32,
+  promptLength: 80,
+  /** A longer prompt is set in the smaller font size. */
+  largePromptLength: 28,
+  choiceLength: 28,
   choiceCount: 3,
 } as const;
 
@@ -36,7 +38,7 @@ export interface HourlyDeal {
 
 type Question = Pick<
   HourlyCard,
-  'deckId' | 'cardId' | 'prompt' | 'hint' | 'choices' | 'answerIndex'
+  'deckId' | 'cardId' | 'prompt' | 'caption' | 'choices' | 'answerIndex'
 >;
 
 /** Whether `cards` must be dealt again, which loads a deck. */
@@ -107,7 +109,7 @@ function dealQuestions(pile: DeckPile, deal: HourlyDeal): Question[] {
         deckId: card.deckId,
         cardId: card.id,
         prompt: card.prompt,
-        hint: card.hint ?? '',
+        caption: card.hint || deal.getDeckTitle(card.deckId),
         choices,
         answerIndex: choices.indexOf(getAnswerText(card, deal)),
       };
@@ -144,8 +146,7 @@ export function dealHourlyCards(deal: HourlyDeal): HourlyCard[] {
     .map((question, index) => {
       const at = firstHour + index * HOUR;
       const key = `${at}:${question.cardId}`;
-      const deckTitle = deal.getDeckTitle(question.deckId);
-      return { ...question, key, at, sourceId, deckTitle };
+      return { ...question, key, at, sourceId };
     })
     .filter(({ key, at }) => key === retained?.key || !isAnswered(at));
 }

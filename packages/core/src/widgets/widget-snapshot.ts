@@ -9,10 +9,9 @@ const hourlyCardSchema = cardRefSchema.extend({
   at: instantSchema,
   /** Identifies the deck, language and time zone of the deal. */
   sourceId: z.string(),
-  deckTitle: z.string(),
   prompt: z.string(),
-  /** Empty if the card has no hint. */
-  hint: z.string(),
+  /** The card's hint, or else its deck's title. */
+  caption: z.string(),
   choices: z.array(z.string()),
   answerIndex: countSchema,
 });

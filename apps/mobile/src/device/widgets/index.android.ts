@@ -1,0 +1,1 @@
+export { registerAndroidWidgets as registerWidgets } from './android/register-android-widgets';

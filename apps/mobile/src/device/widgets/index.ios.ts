@@ -1,0 +1,1 @@
+export { registerIosWidgets as registerWidgets } from './ios/register-ios-widgets';
