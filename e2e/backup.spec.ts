@@ -21,10 +21,10 @@ function replaceFixtureEntry(entryName: string, text: string) {
   return zipSync({ ...unzipSync(FIXTURE), [entryName]: strToU8(text) });
 }
 
-/** Everything stored except the clock, which advances during a test. */
+/** Everything stored except `clock` (it advances) and `focus` (never exported). */
 async function readStoredData(phone: Phone) {
   const { profile, collections } = await phone.snapshot();
-  return { profile: { ...profile, clock: null }, collections };
+  return { profile: { ...profile, clock: null, focus: null }, collections };
 }
 
 async function startWithFixture(phone: Phone) {

@@ -20,7 +20,7 @@ export function PreviewRow({
     header &&
     ({
       role: 'columnheader',
-      variant: 'overline',
+      variant: 'caption',
       color: 'muted',
     } as const);
   return (
@@ -36,10 +36,10 @@ export function PreviewRow({
       <Text role="rowheader" tw="flex-1" {...heading}>
         {label}
       </Text>
-      <Text role="cell" color="muted" tw="w-1/4 text-end" {...heading}>
+      <Text role="cell" color="muted" tw="w-[22%] text-end" {...heading}>
         {present}
       </Text>
-      <Text role="cell" variant="strong" tw="w-1/4 text-end" {...heading}>
+      <Text role="cell" variant="strong" tw="w-[30%] text-end" {...heading}>
         {saved}
       </Text>
     </Box>

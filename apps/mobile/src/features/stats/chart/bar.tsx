@@ -29,7 +29,7 @@ const bar = cva('max-w-12 flex-col-reverse overflow-hidden', {
       month: 'rounded-t-[3px]',
       season: 'rounded-t-[1px]',
     },
-    dimmed: { true: 'opacity-40' },
+    dimmed: { true: 'opacity-60' },
   },
 });
 
