@@ -5,3 +5,28 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     '@react-native-async-storage/async-storage/jest/async-storage-mock'
   )
 );
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const { expo: expoConfig } = jest.requireActual('../apps/mobile/app.json');
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig, executionEnvironment: 'bare' },
+  };
+});
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: () => ({
+    addListener: jest.fn(),
+    play: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  }),
+}));
+
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
