@@ -2,6 +2,7 @@ import { NightScreen } from '@earnstile/ui';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { CardPlayer, type CardPlayerProps } from './card-player';
+import { CardTransition } from './card-transition';
 
 interface CardScreenProps extends Omit<CardPlayerProps, 'onMissShown'> {
   header: ReactNode;
@@ -15,13 +16,13 @@ export function CardScreen({
   showing,
   ...player
 }: CardScreenProps): ReactNode {
-  const scroller = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated: false });
-    const opening = Keyboard.addListener('keyboardDidShow', () =>
-      scroller.current?.scrollToEnd()
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollViewRef.current?.scrollToEnd()
     );
-    return () => opening.remove();
+    return () => subscription.remove();
   }, [showing]);
 
   return (
@@ -29,13 +30,16 @@ export function CardScreen({
       testID="round"
       backdrop={null}
       header={header}
-      scrollRef={scroller}
+      scrollRef={scrollViewRef}
     >
-      <CardPlayer
-        key={showing}
-        {...player}
-        onMissShown={() => scroller.current?.scrollToEnd({ animated: false })}
-      />
+      <CardTransition key={showing}>
+        <CardPlayer
+          {...player}
+          onMissShown={() =>
+            scrollViewRef.current?.scrollToEnd({ animated: false })
+          }
+        />
+      </CardTransition>
     </NightScreen>
   );
 }

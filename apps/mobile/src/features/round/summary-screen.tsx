@@ -2,11 +2,11 @@ import { streakOn, type Stub } from '@earnstile/core';
 import { Badge, Box, NightScreen, Spotlight, Text } from '@earnstile/ui';
 import Flame from 'lucide-react-native/icons/flame';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import TicketIcon from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '../../store';
 import { TornStub } from '../wallet/torn-stub';
+import { WalletBadge } from '../wallet/wallet-badge';
 import { MissedCards } from './missed-cards';
 import type { OpenRound } from './open-round';
 import { TapGuard } from './tap-guard';
@@ -47,11 +47,9 @@ export function SummaryScreen({
         </Spotlight>
         <TornStub stub={stub} counted={counted} />
         <Box tw="flex-row flex-wrap justify-center gap-2">
-          <Badge
-            testID="wallet"
-            icon={TicketIcon}
-            iconColor="accent-ink"
-            label={t('wallet.holds', { minutes })}
+          <WalletBadge
+            minutes={minutes}
+            isCounting={counted > 0 && counted < stub.minutesEarned}
           />
           <Badge
             icon={Flame}
