@@ -1,1 +1,3 @@
-export { CreateScreen as default } from '../src/features/create/create-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('CreateScreen');

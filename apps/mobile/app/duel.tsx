@@ -1,1 +1,3 @@
-export { LinkScreen as default } from '../src/features/share/link-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('LinkScreen');

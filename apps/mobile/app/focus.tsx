@@ -1,1 +1,3 @@
-export { FocusScreen as default } from '../src/features/focus/focus-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('FocusScreen');

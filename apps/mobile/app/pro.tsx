@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '../src/features/pro/paywall-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('PaywallScreen');

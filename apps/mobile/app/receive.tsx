@@ -1,1 +1,3 @@
-export { ReceiveScreen as default } from '../src/features/share/receive-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('ReceiveScreen');

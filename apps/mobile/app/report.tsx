@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '../src/features/report/report-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('ReportScreen');

@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '../src/features/review/review-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('ReviewScreen');

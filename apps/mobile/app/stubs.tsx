@@ -1,1 +1,3 @@
-export { StubsScreen as default } from '../src/features/wallet/stubs-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('StubsScreen');

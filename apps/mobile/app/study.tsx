@@ -1,1 +1,3 @@
-export { StudyScreen as default } from '../src/features/round/study-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('StudyScreen');

@@ -1,1 +1,3 @@
-export { WalletScreen as default } from '../src/features/wallet/wallet-screen';
+import { createLazyScreen } from '../src/shell/create-lazy-screen';
+
+export default createLazyScreen('WalletScreen');

@@ -22,7 +22,6 @@ export * from './components/night-screen';
 export * from './components/option-tile';
 export * from './components/press';
 export * from './components/progress-bar';
-export * from './components/ring';
 export * from './components/row';
 export * from './components/screen';
 export * from './components/section';

@@ -1,1 +1,3 @@
-export { DecksScreen as default } from '../../src/features/decks/decks-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('DecksScreen');

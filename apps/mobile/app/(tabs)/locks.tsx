@@ -1,1 +1,3 @@
-export { LocksScreen as default } from '../../src/features/locks/locks-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('LocksScreen');

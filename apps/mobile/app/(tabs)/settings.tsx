@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '../../src/features/settings/settings-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('SettingsScreen');

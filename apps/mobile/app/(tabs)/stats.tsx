@@ -1,1 +1,3 @@
-export { StatsScreen as default } from '../../src/features/stats/stats-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('StatsScreen');

@@ -1,1 +1,3 @@
-export { DuelScreen as default } from '../../src/features/duels/duel-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('DuelScreen');

@@ -1,1 +1,3 @@
-export { DuelsScreen as default } from '../../src/features/duels/duels-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('DuelsScreen');

@@ -1,1 +1,3 @@
-export { LockScreen as default } from '../../src/features/locks/editor/lock-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('LockScreen');

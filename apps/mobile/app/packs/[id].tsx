@@ -1,1 +1,3 @@
-export { PackScreen as default } from '../../src/features/packs/pack-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('PackScreen');

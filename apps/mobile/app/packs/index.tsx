@@ -1,1 +1,3 @@
-export { PacksScreen as default } from '../../src/features/packs/packs-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('PacksScreen');

@@ -1,1 +1,3 @@
-export { CreditsScreen as default } from '../../src/features/settings/credits/credits-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('CreditsScreen');

@@ -1,1 +1,3 @@
-export { LanguageScreen as default } from '../../src/features/settings/language-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('LanguageScreen');

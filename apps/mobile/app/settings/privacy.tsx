@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '../../src/features/settings/privacy-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { RestoreScreen as default } from '../../src/features/backup/restore-screen';
+import { createLazyScreen } from '../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('RestoreScreen');

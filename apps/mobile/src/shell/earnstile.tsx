@@ -10,6 +10,7 @@ import { linkBlocker } from '../features/gate/blocker-link';
 import type { Services } from '../services';
 import { Store, StoreContext, useApp } from '../store';
 import { UnreadableData } from '../store/storage/commit-record';
+import { loadLazyScreens } from './create-lazy-screen';
 import { Presentation } from './presentation';
 import { UnreadableScreen } from './unreadable-screen';
 
@@ -38,12 +39,17 @@ export function Earnstile({ services, routes }: EarnstileProps): ReactNode {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    let wanted = true;
-    let stops: (() => void)[] = [];
+    // Preloads the gate. On failure the gate loads it again and reports the error.
+    if (services.blocker) loadLazyScreens().catch(() => undefined);
+  }, [services]);
+
+  useEffect(() => {
+    let isCurrent = true;
+    let unsubscribers: (() => void)[] = [];
     Store.open(services, newId).then(
       (store) => {
-        if (!wanted) return;
-        stops = [
+        if (!isCurrent) return;
+        unsubscribers = [
           services.clock.subscribe(() => void store.tick()),
           linkBlocker(store),
         ];
@@ -52,8 +58,8 @@ export function Earnstile({ services, routes }: EarnstileProps): ReactNode {
       (error: unknown) => setOpened(UnreadableData.from(error))
     );
     return () => {
-      wanted = false;
-      stops.forEach((stop) => stop());
+      isCurrent = false;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
     };
   }, [services, attempt]);
 

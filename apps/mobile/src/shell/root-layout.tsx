@@ -2,12 +2,13 @@ import { Box, Covered, useTheme } from '@earnstile/ui';
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { memo, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { GateOverlay } from '../features/gate/gate-overlay';
 import { useApp } from '../store';
+import { createLazyScreen } from './create-lazy-screen';
 import { Effects } from './effects';
 import { ToastHost } from './toast';
 import { TroubleNotice } from './trouble-notice';
+
+const GateOverlay = createLazyScreen('GateOverlay');
 
 const Screens = memo(function Screens(): ReactNode {
   const { tw, locale } = useTheme();
@@ -25,11 +26,11 @@ const Screens = memo(function Screens(): ReactNode {
  * it, so no link, reload or Back leads into or around it.
  */
 export function RootLayout(): ReactNode {
-  const { scheme, tw } = useTheme();
+  const { scheme } = useTheme();
   const gated = useApp((state) => state.request !== null);
   const troubled = useApp((state) => state.trouble !== null);
   return (
-    <GestureHandlerRootView style={tw('flex-1')}>
+    <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Effects />
       <Box role="main" tw="flex-1">
@@ -38,10 +39,10 @@ export function RootLayout(): ReactNode {
             <Screens />
           </Box>
         </Covered>
-        <GateOverlay />
+        {gated && <GateOverlay />}
         <ToastHost />
         <TroubleNotice />
       </Box>
-    </GestureHandlerRootView>
+    </>
   );
 }

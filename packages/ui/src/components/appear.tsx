@@ -1,25 +1,25 @@
-import { MotiView } from 'moti';
-import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { motion } from '../tokens';
-import { Box } from './box';
 
-const SETTLED = { opacity: 1, translateY: 0, scale: 1 };
-const ENTRANCES = {
-  rise: { opacity: 0, translateY: 12, scale: 1 },
-  drop: { opacity: 0, translateY: -56, scale: 1 },
-  pop: { opacity: 0, translateY: 0, scale: 0.5 },
+const INITIAL_TRANSFORMS = {
+  rise: { translateY: 12, scale: 1 },
+  drop: { translateY: -56, scale: 1 },
+  pop: { translateY: 0, scale: 0.5 },
 };
 
 interface AppearProps {
-  by?: keyof typeof ENTRANCES;
+  by?: keyof typeof INITIAL_TRANSFORMS;
   delay?: number;
   tw?: string;
   children: ReactNode;
 }
 
-/** Animates its children in once, unless the learner has asked for less motion. */
+/**
+ * Animates `children` in on mount, unless reduced motion is on. Uses React
+ * Native's `Animated`, which keeps Reanimated out of the start-up bundle.
+ */
 export function Appear({
   by = 'rise',
   delay = 0,
@@ -27,15 +27,33 @@ export function Appear({
   children,
 }: AppearProps): ReactNode {
   const { tw } = useTheme();
-  if (useReducedMotion()) return <Box tw={classes}>{children}</Box>;
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then((reduceMotion) =>
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: reduceMotion ? 0 : motion.base,
+        delay: reduceMotion ? 0 : delay,
+        useNativeDriver: Platform.OS !== 'web',
+      }).start()
+    );
+  }, [progress, delay]);
+
+  const { translateY, scale } = INITIAL_TRANSFORMS[by];
+  const inputRange = [0, 1];
+  const transform = [
+    {
+      translateY: progress.interpolate({
+        inputRange,
+        outputRange: [translateY, 0],
+      }),
+    },
+    { scale: progress.interpolate({ inputRange, outputRange: [scale, 1] }) },
+  ];
   return (
-    <MotiView
-      from={ENTRANCES[by]}
-      animate={SETTLED}
-      transition={{ type: 'timing', duration: motion.base, delay }}
-      style={tw(classes)}
-    >
+    <Animated.View style={[tw(classes), { opacity: progress, transform }]}>
       {children}
-    </MotiView>
+    </Animated.View>
   );
 }

@@ -1,1 +1,3 @@
-export { DeckScreen as default } from '../../../src/features/decks/deck-screen';
+import { createLazyScreen } from '../../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('DeckScreen');

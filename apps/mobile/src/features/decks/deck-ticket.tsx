@@ -1,12 +1,12 @@
 import type { Deck, DeckProgress } from '@earnstile/core';
 import {
-  Ring,
   Text,
   textScale,
   ThemeProvider,
   Ticket,
   useTheme,
 } from '@earnstile/ui';
+import { Ring } from '@earnstile/ui/ring';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { Ring, Text, textScale } from '@earnstile/ui';
+import { Text, textScale } from '@earnstile/ui';
+import { Ring } from '@earnstile/ui/ring';
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 

@@ -4,10 +4,10 @@ import {
   Button,
   ChipGroup,
   NightScreen,
-  Ring,
   Spotlight,
   Text,
 } from '@earnstile/ui';
+import { Ring } from '@earnstile/ui/ring';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GateRequest } from '../../services';

@@ -1,1 +1,3 @@
-export { CardEditorScreen as default } from '../../../../src/features/decks/card-editor-screen';
+import { createLazyScreen } from '../../../../src/shell/create-lazy-screen';
+
+export default createLazyScreen('CardEditorScreen');

@@ -1,5 +1,6 @@
 import { accuracyOf, type Period } from '@earnstile/core';
-import { Box, Card, Ring, Text } from '@earnstile/ui';
+import { Box, Card, Text } from '@earnstile/ui';
+import { Ring } from '@earnstile/ui/ring';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../shell/locale';
