@@ -21,7 +21,7 @@ test('a second lock opens the paywall, and a purchase returns to the draft', asy
   await phone.start({ path: '/lock/new' });
   await getTextbox(page, 'Name').fill('Evenings');
   await getTextbox(page, 'Website').fill('example.com');
-  await getButton(page, 'Add site').click();
+  await getTextbox(page, 'Website').press('Enter');
   await getButton(page, 'Save lock').click();
 
   await expect(

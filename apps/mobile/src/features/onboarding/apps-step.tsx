@@ -8,6 +8,7 @@ import { useStore } from '../../store';
 import { storeLock } from '../locks/actions';
 import { AppPicker } from '../locks/app-picker';
 import { refusalError } from '../locks/editor/refusal-error';
+import { SkipButton } from '../permission/skip-button';
 import { openPaywall } from '../pro/open-paywall';
 import { DEFAULT_LOCK } from './default-lock';
 import type { StepProps } from './step-props';
@@ -57,12 +58,7 @@ export function AppsStep({ header, onNext }: StepProps): ReactNode {
         disabled={appIds.length === 0}
         onPress={createLock}
       />
-      <Button
-        variant="ghost"
-        size="sm"
-        label={t('common.notNow')}
-        onPress={() => onNext()}
-      />
+      <SkipButton onPress={() => onNext()} />
     </>
   );
   return (

@@ -4,6 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../store';
+import { SkipButton } from '../permission/skip-button';
 import { NoticePreview } from './notice-preview';
 import type { StepProps } from './step-props';
 import { StepTitle } from './step-title';
@@ -28,12 +29,7 @@ export function NoticesStep({ header, onNext }: StepProps): ReactNode {
         busy={isRequesting}
         onPress={requestPermission}
       />
-      <Button
-        variant="ghost"
-        size="sm"
-        label={t('common.notNow')}
-        onPress={() => onNext({ notices: false })}
-      />
+      <SkipButton onPress={() => onNext({ notices: false })} />
     </>
   );
   return (

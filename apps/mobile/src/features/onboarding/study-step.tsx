@@ -3,6 +3,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionBanner } from '../permission/permission-banner';
+import { SkipButton } from '../permission/skip-button';
 import { openStudy } from '../round/open-study';
 import type { StepProps } from './step-props';
 import { StepTitle } from './step-title';
@@ -16,12 +17,7 @@ export function StudyStep({ header, onNext }: StepProps): ReactNode {
   const footer = (
     <>
       <Button label={t('common.study')} onPress={startStudy} />
-      <Button
-        variant="ghost"
-        size="sm"
-        label={t('common.notNow')}
-        onPress={() => onNext()}
-      />
+      <SkipButton onPress={() => onNext()} />
     </>
   );
   return (

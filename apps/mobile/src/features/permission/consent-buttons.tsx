@@ -2,34 +2,30 @@ import { Banner, Button } from '@earnstile/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../store';
+import { SkipButton } from './skip-button';
 
-/** Goes with the disclosure. `onDone` follows any answer, the system's or a "Not now". */
+/** Render below `Disclosure`. Calls `onDone` after a grant, a denial or a skip. */
 export function ConsentButtons({ onDone }: { onDone: () => void }): ReactNode {
   const { t } = useTranslation();
   const { blocker } = useServices();
-  const [request, setRequest] = useState<'asking' | 'failed'>();
+  const [requestState, setRequestState] = useState<'pending' | 'failed'>();
 
-  const ask = (): void => {
-    setRequest('asking');
-    blocker?.requestPermission().then(onDone, () => setRequest('failed'));
+  const requestPermission = (): void => {
+    setRequestState('pending');
+    blocker?.requestPermission().then(onDone, () => setRequestState('failed'));
   };
 
   return (
     <>
-      {request === 'failed' && (
+      {requestState === 'failed' && (
         <Banner tone="wrong" message={t('onboarding.permission.failed')} />
       )}
       <Button
         label={t('onboarding.permission.agree')}
-        busy={request === 'asking'}
-        onPress={ask}
+        busy={requestState === 'pending'}
+        onPress={requestPermission}
       />
-      <Button
-        variant="ghost"
-        size="sm"
-        label={t('common.notNow')}
-        onPress={onDone}
-      />
+      <SkipButton onPress={onDone} />
     </>
   );
 }
