@@ -30,6 +30,11 @@ const RUNTIME_STUBS = {
   'react/jsx-dev-runtime': 'jsx-runtime-stub',
   'react-native': 'react-native-stub',
 };
+const EMPTY_MODULES = [
+  'react-native-worklets',
+  'react-native/Libraries/Components/TextInput/TextInputState',
+  'react-native/Libraries/Image/AssetSourceResolver',
+];
 
 const ENVIRONMENT = { colorScheme: 'light', widgetRenderingMode: 'fullColor' };
 
@@ -97,7 +102,7 @@ export function loadWidgetRuntime() {
       jest.requireActual(`expo-widgets/bundle/${stub}`)
     );
   }
-  jest.doMock('react-native-worklets', () => ({}));
+  for (const moduleName of EMPTY_MODULES) jest.doMock(moduleName, () => ({}));
   jest.requireActual('expo-widgets/bundle');
 }
 

@@ -24,7 +24,7 @@ const mockSize = { width: 300, height: 160 };
 const mockTrees = new Map<string, Record<'light' | 'dark', TreeNode>>();
 
 // Replaces only the Java module: the library still builds and validates the trees.
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
     getWidgetInfo: async (widgetName: string) => [{ widgetName, ...mockSize }],
     drawWidgetById: (trees: never, widgetName: string) =>
