@@ -220,6 +220,9 @@
   .widget-card-stub {
     padding-inline: 6px 8px;
   }
+  .widget-card-stub button span {
+    -webkit-line-clamp: 3;
+  }
   .widget-card .widget-card-stub button,
   .widget-verdict b {
     font-size: 12px;
