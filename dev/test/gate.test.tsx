@@ -36,7 +36,10 @@ async function openLockedApp(wallet = 0) {
 
 async function answerCorrectly(card: CardContent) {
   if (card.mode === 'typed' || card.mode === 'gap') {
-    fireEvent.changeText(screen.getByLabelText('Your answer'), card.answer);
+    fireEvent.changeText(
+      screen.getByLabelText(card.prompt, { exact: false }),
+      card.answer
+    );
     await pressButton('Check');
   } else if (card.mode === 'match') {
     for (const { left, right } of card.pairs ?? []) {

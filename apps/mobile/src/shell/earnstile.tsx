@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { ExpoRoot } from 'expo-router';
 import {
+  memo,
   useEffect,
   useState,
   type ComponentProps,
@@ -24,11 +25,14 @@ interface EarnstileProps {
 /** 60 random bits: ids are stored by the thousand, so a whole UUID is a waste. */
 export const newId = (): string => randomUUID().replaceAll('-', '').slice(-15);
 
-function Opened({ routes }: { routes: Routes }): ReactNode {
+/** Rendering `ExpoRoot` again would remount every screen and reset its state. */
+const MemoizedExpoRoot = memo(ExpoRoot);
+
+function AppRouter({ routes }: { routes: Routes }): ReactNode {
   const { uiLanguage, appearance } = useApp((state) => state.profile.settings);
   return (
     <Presentation uiLanguage={uiLanguage} appearance={appearance}>
-      <ExpoRoot context={routes} />
+      <MemoizedExpoRoot context={routes} />
     </Presentation>
   );
 }
@@ -67,7 +71,7 @@ export function Earnstile({ services, routes }: EarnstileProps): ReactNode {
   if (opened instanceof Store) {
     return (
       <StoreContext value={opened}>
-        <Opened routes={routes} />
+        <AppRouter routes={routes} />
       </StoreContext>
     );
   }

@@ -11,13 +11,14 @@ const MOST_SHOWN = 4;
 export function ActiveLocks(): ReactNode {
   const { t } = useTranslation();
   const locks = useApp((state) => state.locks);
+  const canBlock = useApp((state) => state.blockerStatus !== 'unavailable');
   if (locks.length === 0) {
     return (
       <Card tw="grow py-0">
         <EmptyState
           icon={Lock}
           title={t('home.firstLock')}
-          message={t('home.firstLockWhy')}
+          message={canBlock ? t('home.firstLockWhy') : undefined}
           action={{
             label: t('home.chooseApps'),
             onPress: () => router.push('/lock/new'),

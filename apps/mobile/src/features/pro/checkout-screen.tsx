@@ -1,6 +1,6 @@
 import type { ProFeature } from '@earnstile/core';
 import { Banner, Box, Button, Loading, Text } from '@earnstile/ui';
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Billing } from '../../services';
@@ -65,13 +65,21 @@ export function CheckoutScreen({
             <Text variant="detail" color="muted" tw="text-center">
               {t('pro.terms')}
             </Text>
-            <Button
-              variant="ghost"
-              size="sm"
-              label={t('pro.restore')}
-              busy={busy === 'restore'}
-              onPress={() => run('restore')}
-            />
+            <Box tw="flex-row flex-wrap justify-center">
+              <Button
+                variant="ghost"
+                size="sm"
+                label={t('pro.restore')}
+                busy={busy === 'restore'}
+                onPress={() => run('restore')}
+              />
+              <Button
+                variant="ghost"
+                size="sm"
+                label={t('settings.privacy.title')}
+                onPress={() => router.push('/settings/privacy')}
+              />
+            </Box>
           </Box>
         </>
       )}
