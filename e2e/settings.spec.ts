@@ -36,6 +36,18 @@ test.describe('settings @progress', () => {
     );
   });
 
+  test('changing a setting keeps the scroll position', async ({
+    page,
+    phone,
+  }) => {
+    await phone.start({ path: '/settings' });
+    await getButton(page, 'Credits').scrollIntoViewIfNeeded();
+
+    await switchOff(page, 'Website locks');
+
+    await expect(page.getByText('Free plan')).not.toBeInViewport();
+  });
+
   test('the dark appearance applies at once and after a restart', async ({
     page,
     phone,
