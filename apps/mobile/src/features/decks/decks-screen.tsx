@@ -67,7 +67,7 @@ export function DecksScreen(): ReactNode {
         <Group>
           <Row
             leading={<IconTile icon={Languages} tone="indigo" />}
-            title={t('decks.packs')}
+            title={t('packs.title')}
             detail={t('decks.packsAbout')}
             onPress={() => router.push('/packs')}
           />

@@ -36,7 +36,7 @@ function MissBadge({ attempt }: { attempt: DuelAttempt }): ReactNode {
       icon={RotateCcw}
       iconColor="accent-ink"
       label={dotted(
-        t('duels.result.misses', { count }),
+        t('wallet.misses', { count }),
         t('duels.penalty', { seconds: count * MISS_PENALTY_SECONDS })
       )}
     />

@@ -20,7 +20,7 @@ export function ActiveLocks(): ReactNode {
           title={t('home.firstLock')}
           message={canBlock ? t('home.firstLockWhy') : undefined}
           action={{
-            label: t('home.chooseApps'),
+            label: t('locks.targets.chooseApps'),
             onPress: () => router.push('/lock/new'),
           }}
         />

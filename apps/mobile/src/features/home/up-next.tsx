@@ -45,7 +45,7 @@ export function UpNext(): ReactNode {
           due === undefined
             ? t('common.loading')
             : due
-              ? t('home.due', { count: due })
+              ? t('decks.cardsDue', { count: due })
               : t('home.nothingDue')
         }
         detail={t(resumable ? 'home.roundWaiting' : advice)}

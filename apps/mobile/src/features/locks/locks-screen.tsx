@@ -35,7 +35,7 @@ export function LocksScreen(): ReactNode {
       ) : (
         <EmptyState
           icon={LockKeyhole}
-          title={t('locks.list.emptyTitle')}
+          title={t('home.firstLock')}
           message={t('locks.list.empty')}
         />
       )}

@@ -28,7 +28,7 @@ export function PackTicket({ pack }: { pack: Pack }): ReactNode {
       </Text>
       {progress.mastered > 0 && (
         <Text variant="detail" color="navy">
-          {t('packs.mastered', { part: progress.mastered, total })}
+          {t('decks.mastered', { part: progress.mastered, total })}
         </Text>
       )}
     </Ticket>

@@ -34,7 +34,7 @@ export function PlanTicket(): ReactNode {
           {t('settings.plan.title')}
         </Text>
         <Text variant="heading" color="navy">
-          {t(pro ? 'settings.plan.pro' : 'settings.plan.free')}
+          {t(pro ? 'pro.name' : 'settings.plan.free')}
         </Text>
         {!!detail && (
           <Text variant="detail" color="navy">
