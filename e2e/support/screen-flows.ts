@@ -1,4 +1,4 @@
-import type { CardContent } from '@earnstile/core';
+import type { CardContent, Duel } from '@earnstile/core';
 import type { Seed } from '@earnstile/dev/profiles/seed';
 import { createTranslator } from '@earnstile/i18n';
 import type { ParseKeys } from 'i18next';
@@ -36,11 +36,14 @@ type Flow = (
 ) => Promise<void>;
 
 const CARDS: CardContent[] = Object.values(SIX_MODES);
-const DUEL = {
+const PLAYED_DUEL: Duel = {
+  id: 'played',
+  state: 'played',
   title: 'Mixed bag',
-  role: 'receiver' as const,
+  role: 'receiver',
   deckSnapshot: [...CARDS, ...CARDS].slice(0, 10),
   ownerTimeMs: 41_200,
+  receiverTimeMs: 38_700,
   createdAt: 0,
 };
 
@@ -166,13 +169,9 @@ export const SCREEN_FLOWS: Record<string, Flow> = {
 
   async duel({ phone, page, startApp, getControl, onScreen }) {
     await startApp({
-      path: '/duels/unplayed',
-      collections: {
-        duels: [
-          { ...DUEL, id: 'unplayed', state: 'sent' },
-          { ...DUEL, id: 'played', state: 'played', receiverTimeMs: 38_700 },
-        ],
-      },
+      path: '/duels/new?deck=essentials',
+      pro: true,
+      collections: { duels: [PLAYED_DUEL] },
     });
     await getControl('button', 'duels.intro.start').waitFor();
     await onScreen('challenge');

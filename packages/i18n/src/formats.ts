@@ -1,7 +1,7 @@
 type When = number | Date;
 
 const DATE_STYLES = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { timeStyle: 'short' },
   /** 7 Jan */
   day: { day: 'numeric', month: 'short' },
   /** Thursday 7 January */

@@ -1,4 +1,4 @@
-import { en } from './en';
+import en from './locales/en.json';
 import type { Language } from './languages';
 
 export type Strings = typeof en;

@@ -10,6 +10,7 @@ import { useScheduleText } from '../locks/schedule-text';
 import { TapGuard } from '../round/tap-guard';
 import { EmergencyHold } from './emergency-hold';
 import type { GateProps } from './gate-props';
+import { useTargetName } from './use-target-name';
 
 interface GateFrameProps extends GateProps<'shut' | 'limit'> {
   title: string;
@@ -30,7 +31,8 @@ export function GateFrame({
   const scheduleText = useScheduleText();
   const minutes = useApp((state) => state.profile.wallet);
   const { lock, passesLeft } = decision;
-  const left = decision.kind === 'limit' ? 0 : decision.opensLeft;
+  const targetName = useTargetName(request.target);
+  const opensLeft = decision.kind === 'limit' ? 0 : decision.opensLeft;
   const wallet = (
     <Badge
       testID="wallet"
@@ -62,10 +64,10 @@ export function GateFrame({
           </Text>
           <Text variant="detail" color="muted">
             {dotted(
-              lock.name,
+              lock.name !== targetName && lock.name,
               scheduleText(lock.schedule),
-              left !== null &&
-                t('gate.opensLeft', { left, count: lock.dailyCap })
+              opensLeft !== null &&
+                t('gate.opensLeft', { left: opensLeft, total: lock.dailyCap })
             )}
           </Text>
         </Spotlight>

@@ -70,7 +70,7 @@ export function PauseScreen({
         <Ring size={168} thickness={6} from={0} share={1} duration={PAUSE_MS}>
           <TargetIcon target={request.target} size="xl" />
         </Ring>
-        <Spotlight tw="w-full max-w-64 gap-2">
+        <Spotlight tw="w-full gap-2">
           <Text role="heading" variant="title" tw="text-center">
             {t('gate.question')}
           </Text>

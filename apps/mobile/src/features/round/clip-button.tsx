@@ -3,18 +3,23 @@ import Volume from 'lucide-react-native/icons/volume-2';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '../../store';
+import { playClip } from '../packs/play-clip';
 import type { PlayedCard } from './modes/mode';
-import { useClip } from './use-clip';
 
 /** Plays the card's clip on a tap, and on appearing if sound is on. */
 export function ClipButton({ card }: { card: PlayedCard }): ReactNode {
   const { t } = useTranslation();
-  const play = useClip(card);
-  const sound = useApp((state) => state.profile.settings.sound);
+  const { id: cardId = '' } = card;
+  const isSoundOn = useApp((state) => state.profile.settings.sound);
   useEffect(() => {
-    if (sound) play();
-  }, [sound, play]);
+    if (isSoundOn) void playClip(cardId);
+  }, [isSoundOn, cardId]);
   return (
-    <IconButton filled icon={Volume} label={t('round.listen')} onPress={play} />
+    <IconButton
+      filled
+      icon={Volume}
+      label={t('round.listen')}
+      onPress={() => void playClip(cardId, { playsInSilentMode: true })}
+    />
   );
 }

@@ -63,7 +63,12 @@ export function MissPanel(props: MissPanelProps): ReactNode {
       <Text variant="strong" color="wrong">
         {t('round.notQuite')}
       </Text>
-      <RightAnswer {...props} />
+      <Box tw="gap-1">
+        <Text variant="overline" color="muted">
+          {t('decks.card.rightAnswer')}
+        </Text>
+        <RightAnswer {...props} />
+      </Box>
       {explain && !!card.explanation && (
         <Box tw="flex-row gap-2">
           <Icon glyph={Lightbulb} size={18} color="progress" />
