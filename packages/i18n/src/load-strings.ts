@@ -1,8 +1,45 @@
-import en from './locales/en.json';
 import type { Language } from './languages';
+import type en from './locales/en.json';
 
 export type Strings = typeof en;
 
-export async function loadStrings(_language: Language): Promise<object> {
-  return en;
+/** Metro bundles a dynamic import only if its path is a literal. */
+const LOCALE_LOADERS: Record<Language, () => Promise<{ default: object }>> = {
+  en: () => import('./locales/en.json'),
+  ar: () => import('./locales/ar.json'),
+  bn: () => import('./locales/bn.json'),
+  cs: () => import('./locales/cs.json'),
+  da: () => import('./locales/da.json'),
+  de: () => import('./locales/de.json'),
+  el: () => import('./locales/el.json'),
+  es: () => import('./locales/es.json'),
+  fa: () => import('./locales/fa.json'),
+  fi: () => import('./locales/fi.json'),
+  fr: () => import('./locales/fr.json'),
+  he: () => import('./locales/he.json'),
+  hi: () => import('./locales/hi.json'),
+  hu: () => import('./locales/hu.json'),
+  id: () => import('./locales/id.json'),
+  it: () => import('./locales/it.json'),
+  ja: () => import('./locales/ja.json'),
+  ko: () => import('./locales/ko.json'),
+  ms: () => import('./locales/ms.json'),
+  nb: () => import('./locales/nb.json'),
+  nl: () => import('./locales/nl.json'),
+  pl: () => import('./locales/pl.json'),
+  'pt-BR': () => import('./locales/pt-BR.json'),
+  ro: () => import('./locales/ro.json'),
+  ru: () => import('./locales/ru.json'),
+  sk: () => import('./locales/sk.json'),
+  sv: () => import('./locales/sv.json'),
+  th: () => import('./locales/th.json'),
+  tr: () => import('./locales/tr.json'),
+  uk: () => import('./locales/uk.json'),
+  vi: () => import('./locales/vi.json'),
+  'zh-Hans': () => import('./locales/zh-Hans.json'),
+  'zh-Hant': () => import('./locales/zh-Hant.json'),
+};
+
+export async function loadStrings(language: Language): Promise<object> {
+  return (await LOCALE_LOADERS[language]()).default;
 }

@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useApp } from '../store';
 import { createLazyScreen } from './create-lazy-screen';
 import { Effects } from './effects';
+import { ScreenStateProvider } from './screen-state-provider';
 import { ToastHost } from './toast';
 import { TroubleNotice } from './trouble-notice';
 
@@ -16,6 +17,9 @@ const Screens = memo(function Screens(): ReactNode {
     <LocaleProvider direction={locale.rtl ? 'rtl' : 'ltr'}>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: tw('bg-page') }}
+        screenLayout={({ children }) => (
+          <ScreenStateProvider>{children}</ScreenStateProvider>
+        )}
       />
     </LocaleProvider>
   );

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '../store';
+import { ScreenStateProvider } from './screen-state-provider';
 
 const TABS = [
   { route: 'index', name: 'home', icon: House },
@@ -55,7 +56,11 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 /** Tabs out of sight stay mounted; this keeps the keyboard's focus out of them. */
 function TabPanel({ children }: { children: ReactNode }): ReactNode {
-  return <Box tw={useIsFocused() ? 'flex-1' : 'hidden'}>{children}</Box>;
+  return (
+    <Box tw={useIsFocused() ? 'flex-1' : 'hidden'}>
+      <ScreenStateProvider>{children}</ScreenStateProvider>
+    </Box>
+  );
 }
 
 export function TabsLayout(): ReactNode {

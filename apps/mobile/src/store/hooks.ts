@@ -1,11 +1,24 @@
 import type { CollectionName, Collections } from '@earnstile/core';
-import { createContext, use, useEffect, useState } from 'react';
-import { useStore as useSelection } from 'zustand';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import type { Services } from '../services';
 import type { AppState } from './app-state';
 import type { Store } from './store';
 
 export const StoreContext = createContext<Store | null>(null);
+
+export interface StateSource {
+  getState(): AppState;
+  subscribe(listener: () => void): () => void;
+}
+
+/** Overrides the source that `useApp` subscribes to; the default is the store. */
+export const StateSourceContext = createContext<StateSource | null>(null);
 
 export function useStore(): Store {
   const store = use(StoreContext);
@@ -20,7 +33,11 @@ export function useServices(): Services {
 
 /** Part of the state. `select` must return a value that is in it, or a primitive. */
 export function useApp<T>(select: (state: AppState) => T): T {
-  return useSelection(useStore().state, select);
+  const { state } = useStore();
+  const source = use(StateSourceContext) ?? state;
+  return useSyncExternalStore(source.subscribe, () =>
+    select(source.getState())
+  );
 }
 
 /**

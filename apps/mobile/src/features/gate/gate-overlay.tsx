@@ -2,6 +2,7 @@ import { decideGate } from '@earnstile/core';
 import { NightScreen } from '@earnstile/ui';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import type { GateRequest } from '../../services';
 import { CloseBar } from '../../shell/close-bar';
 import { useApp, useStore } from '../../store';
@@ -14,19 +15,22 @@ import { ShutGate } from './shut-gate';
 /** Follows the gate's decision as it changes, whichever step is showing. */
 function Gate({ request }: { request: GateRequest }): ReactNode {
   const store = useStore();
-  const profile = useApp((state) => state.profile);
-  const locks = useApp((state) => state.locks);
-  const decision = decideGate({ profile, locks }, request.target);
+  const decision = useApp(
+    useShallow((state) => decideGate(state, request.target))
+  );
   const onLeave = (): void => void leave(store, request);
 
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      void leave(store, request);
-      return true;
-    });
-    return () => back.remove();
+    const backSubscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        void leave(store, request);
+        return true;
+      }
+    );
+    return () => backSubscription.remove();
   }, [store, request]);
 
   switch (decision.kind) {

@@ -1,6 +1,4 @@
-import { Button } from '@earnstile/ui';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../shell/locale';
 import { useApp, useStore } from '../../store';
 import { loadPiles, type RoundSource } from '../round/open-round';
@@ -8,8 +6,8 @@ import { RoundFlow } from '../round/round-flow';
 import { spendTicket } from './actions';
 import type { GateProps } from './gate-props';
 import { PauseScreen } from './pause-screen';
+import { SummaryActions } from './summary-actions';
 import { TicketScreen } from './ticket-screen';
-import { useTargetName } from './use-target-name';
 
 /** The cards load while the pause runs, once it has been drawn. */
 const PRELOAD_AFTER_MS = 400;
@@ -17,10 +15,8 @@ const PRELOAD_AFTER_MS = 400;
 /** A shut lock's steps: the pause, the ticket, and rounds to pay for it. */
 export function ShutGate(props: GateProps<'shut'>): ReactNode {
   const { request, decision, onLeave } = props;
-  const { t } = useTranslation();
   const store = useStore();
   const language = useLanguage();
-  const name = useTargetName(request.target);
   const [step, setStep] = useState<'pause' | 'ticket' | 'round'>('pause');
   const { id, deckIds, cardsPerRound, minutesPerTicket } = decision.lock;
   const source: RoundSource = {
@@ -28,10 +24,7 @@ export function ShutGate(props: GateProps<'shut'>): ReactNode {
     deckIds,
     size: cardsPerRound,
   };
-  const missing = useApp(({ profile }) =>
-    Math.max(minutesPerTicket - profile.wallet, 0)
-  );
-  const spend = (): void => void spendTicket(store, request);
+  const onSpend = (): void => void spendTicket(store, request);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -50,8 +43,7 @@ export function ShutGate(props: GateProps<'shut'>): ReactNode {
       <TicketScreen
         {...props}
         owner={source.owner}
-        missing={missing}
-        onSpend={spend}
+        onSpend={onSpend}
         onRound={() => setStep('round')}
       />
     );
@@ -60,26 +52,8 @@ export function ShutGate(props: GateProps<'shut'>): ReactNode {
     <RoundFlow
       source={source}
       onClose={() => setStep('ticket')}
-      nextSteps={(again) => (
-        <>
-          {missing > 0 ? (
-            <Button
-              label={t('gate.anotherRound', { count: missing })}
-              onPress={again}
-            />
-          ) : (
-            <Button
-              testID="spend"
-              label={t('gate.spendAndOpen', { name })}
-              onPress={spend}
-            />
-          )}
-          <Button
-            variant="outline"
-            label={t('gate.saveAndLeave')}
-            onPress={onLeave}
-          />
-        </>
+      nextSteps={(startNextRound) => (
+        <SummaryActions {...props} onSpend={onSpend} onRound={startNextRound} />
       )}
     />
   );

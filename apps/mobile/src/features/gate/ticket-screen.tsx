@@ -10,20 +10,18 @@ import { useApp } from '../../store';
 import { MinutesFigure } from '../wallet/minutes-figure';
 import { GateFrame } from './gate-frame';
 import type { GateProps } from './gate-props';
+import { useMissingMinutes } from './use-missing-minutes';
 import { useTargetName } from './use-target-name';
 
 interface TicketScreenProps extends GateProps<'shut'> {
   /** Of the round that this gate would resume. */
   owner: string;
-  /** Minutes that the wallet is short of a ticket. */
-  missing: number;
   onSpend: () => void;
   onRound: () => void;
 }
 
 export function TicketScreen({
   owner,
-  missing,
   onSpend,
   onRound,
   ...gate
@@ -33,12 +31,13 @@ export function TicketScreen({
   const name = useTargetName(gate.request.target);
   const profile = useApp((state) => state.profile);
   const { minutesPerTicket, cardsPerRound } = gate.decision.lock;
+  const missingMinutes = useMissingMinutes(gate.decision.lock);
   const round = roundOf(profile, owner);
   const until = formats.time(profile.clock.at + minutesPerTicket * MINUTE);
 
   const buttons = (
     <>
-      {missing === 0 && (
+      {missingMinutes === 0 && (
         <Button
           testID="spend"
           icon={TicketIcon}
@@ -48,7 +47,7 @@ export function TicketScreen({
       )}
       <Button
         testID="answer-round"
-        variant={missing === 0 ? 'outline' : 'primary'}
+        variant={missingMinutes === 0 ? 'outline' : 'primary'}
         icon={Layers}
         label={t(round ? 'gate.resume' : 'gate.answer')}
         onPress={onRound}
@@ -93,8 +92,8 @@ export function TicketScreen({
         </Text>
         <MinutesFigure figure={formats.number(minutesPerTicket)} />
         <Text variant="detail" color="navy">
-          {missing > 0
-            ? t('gate.short', { minutes: missing })
+          {missingMinutes > 0
+            ? t('gate.short', { minutes: missingMinutes })
             : t('gate.leaves', { minutes: profile.wallet - minutesPerTicket })}
         </Text>
       </Ticket>
