@@ -7,6 +7,9 @@ const plain = (text: string) =>
 
 /** A learner who knows every answer: reads the card shown and plays it. */
 export class Player {
+  /** Time between pointer down and pointer up when answering. */
+  pressDurationMs = 0;
+
   private readonly known: CardContent[];
 
   /** Finds stored and built-in cards by itself; give it a duel's `cards`. */
@@ -65,13 +68,17 @@ export class Player {
       const pairs = card.pairs ?? [];
       const wrong = [{ left: pairs[0]!.left, right: pairs[1]!.right }];
       for (const pair of right ? pairs : wrong) {
-        await this.tile('left', pair.left).click();
-        await this.tile('right', pair.right).click();
+        await this.tile('left', pair.left).click({
+          delay: this.pressDurationMs,
+        });
+        await this.tile('right', pair.right).click({
+          delay: this.pressDurationMs,
+        });
       }
     } else if (card.mode === 'truefalse') {
       await round
         .getByTestId(`option-${(card.answer === 'true') === right}`)
-        .click();
+        .click({ delay: this.pressDurationMs });
     } else if (card.mode === 'typed' || card.mode === 'gap') {
       await round.getByRole('textbox').fill(right ? card.answer : 'no idea');
       await round.getByRole('textbox').press('Enter');
@@ -82,7 +89,7 @@ export class Player {
       );
       await options
         .nth(labels.findIndex((label) => (label === card.answer) === right))
-        .click();
+        .click({ delay: this.pressDurationMs });
     }
     return card;
   }

@@ -2,7 +2,7 @@ import { Box, Covered, useTheme } from '@earnstile/ui';
 import { LocaleProvider, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { memo, type ReactNode } from 'react';
-import { useApp } from '../store';
+import { useApp, useServices } from '../store';
 import { createLazyScreen } from './create-lazy-screen';
 import { Effects } from './effects';
 import { ScreenStateProvider } from './screen-state-provider';
@@ -31,6 +31,7 @@ const Screens = memo(function Screens(): ReactNode {
  */
 export function RootLayout(): ReactNode {
   const { scheme } = useTheme();
+  const { blocker } = useServices();
   const gated = useApp((state) => state.request !== null);
   const troubled = useApp((state) => state.trouble !== null);
   return (
@@ -43,7 +44,11 @@ export function RootLayout(): ReactNode {
             <Screens />
           </Box>
         </Covered>
-        {gated && <GateOverlay />}
+        {blocker && (
+          <Box tw={gated ? 'flex-1' : 'hidden'}>
+            <GateOverlay />
+          </Box>
+        )}
         <ToastHost />
         <TroubleNotice />
       </Box>

@@ -1,6 +1,6 @@
-import { decideGate } from '@earnstile/core';
+import { decideGate, type GateDecision } from '@earnstile/core';
 import { NightScreen } from '@earnstile/ui';
-import { useEffect, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { GateRequest } from '../../services';
@@ -10,27 +10,34 @@ import { FocusCountdown } from '../focus/focus-countdown';
 import { leave } from './actions';
 import { LimitScreen } from './limit-screen';
 import { OpeningScreen } from './opening-screen';
+import { PrerenderedPause } from './prerendered-pause';
 import { ShutGate } from './shut-gate';
 
-/** Follows the gate's decision as it changes, whichever step is showing. */
-function Gate({ request }: { request: GateRequest }): ReactNode {
+interface GateScreenProps {
+  request: GateRequest;
+  decision: GateDecision;
+  isPaused: boolean;
+}
+
+function GateScreen({
+  request,
+  decision,
+  isPaused,
+}: GateScreenProps): ReactNode {
   const store = useStore();
-  const decision = useApp(
-    useShallow((state) => decideGate(state, request.target))
-  );
   const onLeave = (): void => void leave(store, request);
 
   useEffect(() => {
     Keyboard.dismiss();
     if (Platform.OS !== 'android') return;
-    const backSubscription = BackHandler.addEventListener(
+    const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
         void leave(store, request);
         return true;
       }
     );
-    return () => backSubscription.remove();
+    return () => subscription.remove();
   }, [store, request]);
 
   switch (decision.kind) {
@@ -51,12 +58,45 @@ function Gate({ request }: { request: GateRequest }): ReactNode {
       );
     case 'shut':
       return (
-        <ShutGate request={request} decision={decision} onLeave={onLeave} />
+        <ShutGate
+          request={request}
+          decision={decision}
+          isPaused={isPaused}
+          onLeave={onLeave}
+        />
       );
   }
 }
 
+/** Shows the screen for the current gate request and follows its decision. */
 export function GateOverlay(): ReactNode {
-  const request = useApp((state) => state.request);
-  return request && <Gate key={request.id} request={request} />;
+  const { state } = useStore();
+  const request = useApp((appState) => appState.request);
+  const decision = useApp(
+    useShallow((appState) => request && decideGate(appState, request.target))
+  );
+  const [continuedRequestId, setContinuedRequestId] = useState<string>();
+  const endPause = useCallback(
+    () => setContinuedRequestId(state.getState().request?.id),
+    [state]
+  );
+  const isPaused =
+    decision?.kind === 'shut' && request?.id !== continuedRequestId;
+
+  return (
+    <>
+      <PrerenderedPause
+        requestId={request && isPaused ? request.id : null}
+        onContinue={endPause}
+      />
+      {request && decision && (
+        <GateScreen
+          key={request.id}
+          request={request}
+          decision={decision}
+          isPaused={isPaused}
+        />
+      )}
+    </>
+  );
 }

@@ -8,9 +8,8 @@ import {
   Text,
 } from '@earnstile/ui';
 import { Ring } from '@earnstile/ui/ring';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { GateRequest } from '../../services';
 import { useApp, useStore } from '../../store';
 import { TargetIcon } from '../apps/target-icon';
 import { turnBack } from './actions';
@@ -19,28 +18,33 @@ const PAUSE_MS = 3 * SECOND;
 const PURPOSES = ['reply', 'lookUp', 'rest'] as const;
 
 interface PauseScreenProps {
-  request: GateRequest;
   onContinue: () => void;
 }
 
-/** A moment to think. The purpose is for the learner alone, and is kept nowhere. */
-export function PauseScreen({
-  request,
+function RequestIcon(): ReactNode {
+  const target = useApp((state) => state.request?.target);
+  return target && <TargetIcon target={target} size="xl" />;
+}
+
+/** Enables Continue after `PAUSE_MS`. The selected purpose is never stored. */
+export const PauseScreen = memo(function PauseScreen({
   onContinue,
 }: PauseScreenProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const walkAways = useApp((state) => state.profile.today.walkAways);
   const [purpose, setPurpose] = useState<string | null>(null);
-  const [waited, setWaited] = useState(false);
+  const [canContinue, setCanContinue] = useState(false);
   const [leaving, setLeaving] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setWaited(true), PAUSE_MS);
+    const timer = setTimeout(() => setCanContinue(true), PAUSE_MS);
     return () => clearTimeout(timer);
   }, []);
 
-  const leave = (): void => {
+  const leaveGate = (): void => {
+    const { request } = store.state.getState();
+    if (!request) return;
     setLeaving(true);
     void turnBack(store, request).finally(() => setLeaving(false));
   };
@@ -54,13 +58,13 @@ export function PauseScreen({
             testID="walk-away"
             label={t('gate.nothingLeave')}
             busy={leaving}
-            onPress={leave}
+            onPress={leaveGate}
           />
           <Button
             testID="continue"
             variant="outline"
             label={t('common.continue')}
-            disabled={!waited}
+            disabled={!canContinue}
             onPress={onContinue}
           />
         </>
@@ -68,7 +72,7 @@ export function PauseScreen({
     >
       <Box tw="grow items-center justify-center gap-5 pt-4">
         <Ring size={168} thickness={6} from={0} share={1} duration={PAUSE_MS}>
-          <TargetIcon target={request.target} size="xl" />
+          <RequestIcon />
         </Ring>
         <Spotlight tw="w-full gap-2">
           <Text role="heading" variant="title" tw="text-center">
@@ -93,4 +97,4 @@ export function PauseScreen({
       </Box>
     </NightScreen>
   );
-}
+});

@@ -1,24 +1,28 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useLanguage } from '../../shell/locale';
-import { useApp, useStore } from '../../store';
+import { useStore } from '../../store';
 import { loadPiles, type RoundSource } from '../round/open-round';
 import { RoundFlow } from '../round/round-flow';
 import { spendTicket } from './actions';
 import type { GateProps } from './gate-props';
-import { PauseScreen } from './pause-screen';
 import { SummaryActions } from './summary-actions';
 import { TicketScreen } from './ticket-screen';
 
 /** The cards load while the pause runs, once it has been drawn. */
 const PRELOAD_AFTER_MS = 400;
 
-/** A shut lock's steps: the pause, the ticket, and rounds to pay for it. */
-export function ShutGate(props: GateProps<'shut'>): ReactNode {
+interface ShutGateProps extends GateProps<'shut'> {
+  /** While true, this only preloads the lock's cards. */
+  isPaused: boolean;
+}
+
+/** Switches between the ticket screen and the rounds of a shut lock. */
+export function ShutGate({ isPaused, ...props }: ShutGateProps): ReactNode {
   const { request, decision, onLeave } = props;
   const store = useStore();
   const language = useLanguage();
-  const [step, setStep] = useState<'pause' | 'ticket' | 'round'>('pause');
-  const { id, deckIds, cardsPerRound, minutesPerTicket } = decision.lock;
+  const [step, setStep] = useState<'ticket' | 'round'>('ticket');
+  const { id, deckIds, cardsPerRound } = decision.lock;
   const source: RoundSource = {
     owner: `lock:${id}`,
     deckIds,
@@ -34,10 +38,7 @@ export function ShutGate(props: GateProps<'shut'>): ReactNode {
     return () => clearTimeout(timer);
   }, [store, deckIds, language]);
 
-  if (step === 'pause')
-    return (
-      <PauseScreen request={request} onContinue={() => setStep('ticket')} />
-    );
+  if (isPaused) return null;
   if (step === 'ticket') {
     return (
       <TicketScreen

@@ -1,6 +1,12 @@
 import { EmptyState, NightScreen } from '@earnstile/ui';
 import Layers from 'lucide-react-native/icons/layers';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloseBar } from '../../shell/close-bar';
 import { useLanguage } from '../../shell/locale';
@@ -45,19 +51,21 @@ function OneRound({
 
   const card = open && cardOf(open, open.round.cardQueue[showing]);
   if (open && card) {
-    const answer = async (right: boolean): Promise<boolean> => {
+    const submitAnswer = async (right: boolean): Promise<boolean> => {
       const saved = await saveAnswer(store, open, right);
       if (saved === 'stale') again();
-      else if (saved !== 'failed') setOpen(saved);
-      return typeof saved !== 'string';
+      if (typeof saved === 'string') return false;
+      // A transition, so that the card's verdict is painted before the header.
+      startTransition(() => setOpen(saved));
+      return true;
     };
     return (
       <RoundScreen
         open={open}
         showing={showing}
         card={card}
-        onAnswer={answer}
-        onNext={() => setShowing(showing + 1)}
+        onAnswer={submitAnswer}
+        onNext={() => startTransition(() => setShowing(showing + 1))}
         onClose={onClose}
       />
     );

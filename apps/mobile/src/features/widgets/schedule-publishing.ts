@@ -50,7 +50,10 @@ export function schedulePublishing(
     if (current.profile === previous.profile) return;
     // iOS starts a Live Activity only while the app is in the foreground.
     if (getFocusEnd(current) !== getFocusEnd(previous)) publish();
-    else if (serializeInputs(current) !== serializeInputs(previous))
+    else if (
+      isLearnerBusy(current) ||
+      serializeInputs(current) !== serializeInputs(previous)
+    )
       restartTimer();
   });
   restartTimer();

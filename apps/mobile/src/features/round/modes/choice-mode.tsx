@@ -1,57 +1,48 @@
 import { dealChoices } from '@earnstile/core';
-import { Box, Press, Text } from '@earnstile/ui';
-import { useState, type ReactNode } from 'react';
-import { useFormats } from '../../../shell/locale';
+import { Box } from '@earnstile/ui';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useServices } from '../../../store';
-import { answerTile, tileStateOf } from './answer-tile';
+import { tileStateOf } from './answer-tile';
 import { CardFace } from './card-face';
+import { ChoiceOption } from './choice-option';
 import type { ModeProps } from './mode';
 import { numberKeys } from './number-keys';
-import { VerdictIcon } from './verdict-icon';
 
-const LONG_OPTION = 70;
+const COMPACT_OPTION_LENGTH = 70;
 
 /** Multiple choice, with or without a picture. */
-export function ChoiceMode({ deck, onAnswer, ...face }: ModeProps): ReactNode {
-  const { card, verdict } = face;
+export function ChoiceMode({
+  deck,
+  onAnswer,
+  ...faceProps
+}: ModeProps): ReactNode {
+  const { card, verdict } = faceProps;
   const { random } = useServices();
-  const formats = useFormats();
   const [options] = useState(() => dealChoices(card, deck, random));
-  const wordy = options.some((option) => option.length > LONG_OPTION);
-  const pick = (picked: string): void =>
-    onAnswer({ right: picked === card.answer, picked });
+  const compact = options.some(
+    (option) => option.length > COMPACT_OPTION_LENGTH
+  );
+  const selectOption = useCallback(
+    (picked: string) => onAnswer({ right: picked === card.answer, picked }),
+    [onAnswer, card.answer]
+  );
 
   return (
-    <Box tw="grow gap-2.5" {...numberKeys(options, pick)}>
-      <CardFace {...face} />
+    <Box tw="grow gap-2.5" {...numberKeys(options, selectOption)}>
+      <CardFace {...faceProps} />
       {options.map((option, index) => {
         const state = tileStateOf(option, verdict);
-        // After a miss only the pick stays, to make room for the right answer.
+        // After a miss the unselected options give their space to `MissPanel`.
         if (verdict?.right === false && state === 'idle') return null;
         return (
-          <Press
+          <ChoiceOption
             key={option}
-            testID="option"
-            aria-label={option}
-            disabled={verdict !== null}
-            tw={answerTile({ state, className: 'flex-row gap-3 px-3.5' })}
-            onPress={() => pick(option)}
-          >
-            <Box
-              tw={`min-h-7 min-w-7 items-center justify-center rounded-sm ${state === 'idle' ? 'bg-quiet' : ''}`}
-            >
-              {state === 'idle' ? (
-                <Text variant="caption" color="muted">
-                  {formats.number(index + 1)}
-                </Text>
-              ) : (
-                <VerdictIcon right={state === 'right'} />
-              )}
-            </Box>
-            <Text variant={wordy ? 'detail' : 'strong'} tw="flex-1">
-              {option}
-            </Text>
-          </Press>
+            text={option}
+            index={index}
+            state={state}
+            compact={compact}
+            onSelect={selectOption}
+          />
         );
       })}
     </Box>
