@@ -42,11 +42,13 @@ export function isRightToLeft(language: Language): boolean {
   return ['ar', 'fa', 'he'].includes(language);
 }
 
-export function scriptOf(
+export function getScript(
   language: Language
 ): 'cased' | 'uncased' | 'tall' | 'arabic' {
   if (['ar', 'fa'].includes(language)) return 'arabic';
   if (['bn', 'hi', 'th'].includes(language)) return 'tall';
+  // Native `textTransform` ignores the uppercase rules of these two languages.
+  if (['el', 'tr'].includes(language)) return 'uncased';
   return /^(he|ja|ko|zh)/.test(language) ? 'uncased' : 'cased';
 }
 
