@@ -5,6 +5,7 @@ export * from './fold-text';
 export * from './mark-typed';
 export * from './play-round';
 export * from './record-answer';
+export * from './recount-deck';
 export * from './reviews';
 export * from './show-difference';
 export * from './shuffle';

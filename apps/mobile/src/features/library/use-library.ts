@@ -1,15 +1,11 @@
 import { bundledDecks } from '@earnstile/content';
-import {
-  NO_PROGRESS,
-  progressByDeck,
-  type Deck,
-  type DeckProgress,
-} from '@earnstile/core';
+import { NO_PROGRESS, type Deck, type DeckProgress } from '@earnstile/core';
 import type { ParseKeys } from 'i18next';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../shell/locale';
-import { useApp, useCollection } from '../../store';
+import { useApp } from '../../store';
+import { useProgressByDeck } from './use-progress-by-deck';
 
 /** Every deck: the learner's own, then the built-in ones, Pro's included. */
 export function useLibrary(): readonly Deck[] {
@@ -42,10 +38,9 @@ export function useDeckTitle(): (deckId: string) => string {
 
 /** A deck's seen, due and mastered counts, without loading its cards. */
 export function useDeckProgress(): (deckId: string) => DeckProgress {
-  const tallies = useCollection('tallies');
-  const today = useApp((state) => state.profile.clock.date);
-  return useMemo(() => {
-    const decks = progressByDeck(tallies ?? [], today);
-    return (deckId) => decks.get(deckId) ?? NO_PROGRESS;
-  }, [tallies, today]);
+  const progressByDeck = useProgressByDeck();
+  return useCallback(
+    (deckId) => progressByDeck?.get(deckId) ?? NO_PROGRESS,
+    [progressByDeck]
+  );
 }

@@ -1,27 +1,27 @@
-import { progressByDeck } from '@earnstile/core';
-import { useMemo } from 'react';
 import { useLanguage } from '../../shell/locale';
-import { useApp, useCollection } from '../../store';
+import { useApp } from '../../store';
+import { useLibrary } from '../library/use-library';
+import { useProgressByDeck } from '../library/use-progress-by-deck';
 import { mayStudy } from './open-round';
 
 /** The decks with cards due and how many in all, or undefined while loading. */
 export function useDueDecks():
   { deckIds: string[]; count: number } | undefined {
   const language = useLanguage();
-  const tallies = useCollection('tallies');
+  const library = useLibrary();
+  const progressByDeck = useProgressByDeck();
   const profile = useApp((state) => state.profile);
-  const today = profile.clock.date;
-  const decks = useMemo(
-    () => tallies && [...progressByDeck(tallies, today)],
-    [tallies, today]
-  );
-  const due = decks?.filter(
-    ([id, progress]) => progress.due > 0 && mayStudy(profile, id, language)
-  );
-  return (
-    due && {
-      deckIds: due.map(([id]) => id),
-      count: due.reduce((sum, [, progress]) => sum + progress.due, 0),
-    }
-  );
+  if (!progressByDeck) return undefined;
+
+  const getDueCount = (deckId: string): number =>
+    progressByDeck.get(deckId)?.due ?? 0;
+  const deckIds = library
+    .map((deck) => deck.id)
+    .filter(
+      (deckId) => getDueCount(deckId) > 0 && mayStudy(profile, deckId, language)
+    );
+  return {
+    deckIds,
+    count: deckIds.reduce((sum, deckId) => sum + getDueCount(deckId), 0),
+  };
 }

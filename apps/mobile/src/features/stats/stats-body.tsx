@@ -42,7 +42,7 @@ export const StatsBody = memo(function StatsBody({
         />
       </Group>
       <StreakCard rows={rows} today={today} />
-      {hasInsights && <DeckInsights today={today} />}
+      {hasInsights && <DeckInsights />}
       <LatestStub />
       {!hasInsights && <InsightsTeaser />}
     </>

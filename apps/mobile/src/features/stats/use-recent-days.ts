@@ -1,7 +1,6 @@
 import { HISTORY_ROWS, type DayTotals, type LocalDate } from '@earnstile/core';
 import { useMemo } from 'react';
 import { useApp, useCollection } from '../../store';
-import { useWhileShown } from './use-while-shown';
 
 export interface RecentDays {
   /** The recent days' totals in stored order, today's last. */
@@ -12,7 +11,7 @@ export interface RecentDays {
 /** Undefined while first loading. Its cost does not grow with the years. */
 export function useRecentDays(): RecentDays | undefined {
   const past = useCollection('days', HISTORY_ROWS);
-  const today = useWhileShown(useApp((state) => state.profile.today));
+  const today = useApp((state) => state.profile.today);
   return useMemo(
     () => past && { rows: [...past, today], today: today.date },
     [past, today]
