@@ -52,7 +52,7 @@ for (const [flowName, runFlow] of Object.entries(SCREEN_FLOWS)) {
     phone,
   }) => {
     await runFlow(
-      await createFlowContext(phone, 'en', (screenName) =>
+      createFlowContext(phone, 'en', (screenName) =>
         expectNoViolations(page, screenName)
       )
     );

@@ -26,6 +26,7 @@ async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
 async function saveCard(page: Page) {
   await getButton(page, 'Save').click();
   await expect(getTextbox(page, 'Search cards')).toBeVisible();
+  await expect(page).not.toHaveURL(/\/card\//);
 }
 
 test('adding card 51 without Pro opens the paywall @check-7', async ({

@@ -85,7 +85,7 @@ export class Player {
     } else {
       const options = round.getByTestId('option');
       const labels = await options.evaluateAll((all) =>
-        all.map((option) => option.ariaLabel)
+        all.map((option) => option.lastChild?.textContent)
       );
       await options
         .nth(labels.findIndex((label) => (label === card.answer) === right))

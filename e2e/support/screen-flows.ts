@@ -1,24 +1,23 @@
 import type { CardContent, Duel } from '@earnstile/core';
 import type { Seed } from '@earnstile/dev/profiles/seed';
-import { createTranslator } from '@earnstile/i18n';
 import type { ParseKeys } from 'i18next';
 import { chooseFile } from './decks';
 import type { Phone } from './phone';
 import { Player } from './round';
 import { SIX_MODES } from './six-modes';
+import { getLocaleString } from './strings';
 
 type Role = 'button' | 'tab' | 'radio' | 'switch';
 
 /** Drives the app in any language, and reports each screen that it reaches. */
-export async function createFlowContext(
+export function createFlowContext(
   phone: Phone,
   language: string,
   onScreen: (screenName: string) => Promise<void>
 ) {
   const { page } = phone;
-  const { i18n } = await createTranslator(language, []);
   const getControl = (role: Role, key: ParseKeys) =>
-    page.getByRole(role, { name: i18n.t(key) as string }).first();
+    page.getByRole(role, { name: getLocaleString(language, key) }).first();
   return {
     phone,
     page,
@@ -31,9 +30,7 @@ export async function createFlowContext(
   };
 }
 
-type Flow = (
-  context: Awaited<ReturnType<typeof createFlowContext>>
-) => Promise<void>;
+type Flow = (context: ReturnType<typeof createFlowContext>) => Promise<void>;
 
 const CARDS: CardContent[] = Object.values(SIX_MODES);
 const PLAYED_DUEL: Duel = {
@@ -86,7 +83,7 @@ export const SCREEN_FLOWS: Record<string, Flow> = {
       decks: [{ cards: CARDS }],
     });
     for (const { mode } of CARDS) {
-      await page.getByTestId(`card-${mode}`).waitFor();
+      await page.getByTestId(`mode-${mode}`).waitFor();
       await onScreen(mode);
       await player.give(false);
       await onScreen(`${mode}-miss`);

@@ -2,7 +2,7 @@ import type { Settings } from '@earnstile/core';
 import {
   createTranslator,
   isRightToLeft,
-  scriptOf,
+  getScript,
   type Translator,
 } from '@earnstile/i18n';
 import {
@@ -30,13 +30,13 @@ async function prepare(
 ): Promise<Translator> {
   const translator = await createTranslator(uiLanguage, deviceTags);
   // The system's font is better than no app.
-  await loadFonts(scriptOf(translator.language)).catch(() => undefined);
+  await loadFonts(getScript(translator.language)).catch(() => undefined);
   return translator;
 }
 
 function uiLocaleOf({ language, i18n: { t } }: Translator): UiLocale {
   return {
-    script: scriptOf(language),
+    script: getScript(language),
     rtl: isRightToLeft(language),
     words: {
       close: t('common.close'),

@@ -8,8 +8,9 @@ import {
   Text,
 } from '@earnstile/ui';
 import { Ring } from '@earnstile/ui/ring';
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDelayElapsed } from '../../shell/use-delay-elapsed';
 import { useApp, useStore } from '../../store';
 import { TargetIcon } from '../apps/target-icon';
 import { turnBack } from './actions';
@@ -34,13 +35,8 @@ export const PauseScreen = memo(function PauseScreen({
   const store = useStore();
   const walkAways = useApp((state) => state.profile.today.walkAways);
   const [purpose, setPurpose] = useState<string | null>(null);
-  const [canContinue, setCanContinue] = useState(false);
+  const canContinue = useDelayElapsed(PAUSE_MS);
   const [leaving, setLeaving] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setCanContinue(true), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const leaveGate = (): void => {
     const { request } = store.state.getState();

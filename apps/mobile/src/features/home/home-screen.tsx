@@ -29,7 +29,10 @@ export function HomeScreen(): ReactNode {
       actions={
         <Press
           testID="streak"
-          aria-label={t('home.streak', { count })}
+          aria-label={t('stats.reading', {
+            label: t('stats.streak.title'),
+            value: t('common.days', { count }),
+          })}
           tw="min-h-11 justify-center"
           onPress={() => router.navigate('/stats')}
         >

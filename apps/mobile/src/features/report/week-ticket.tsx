@@ -36,11 +36,11 @@ export function WeekTicket({
       testID="week-ticket"
       end={
         <>
-          <Text variant="title" color="navy">
-            {formats.number(week.total.rounds)}
-          </Text>
           <Text variant="overline" color="navy" tw="text-center">
             {t('stats.rounds')}
+          </Text>
+          <Text variant="title" color="navy">
+            {formats.number(week.total.rounds)}
           </Text>
         </>
       }

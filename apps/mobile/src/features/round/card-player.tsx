@@ -80,7 +80,7 @@ export function CardPlayer({
   }, [verdict, speaksNow]);
 
   return (
-    <TapGuard testID={`card-${card.mode}`} tw="grow gap-3">
+    <TapGuard testID={`mode-${card.mode}`} tw="grow gap-3">
       <Mode
         {...face}
         verdict={verdict}

@@ -65,7 +65,7 @@ function OneRound({
         showing={showing}
         card={card}
         onAnswer={submitAnswer}
-        onNext={() => startTransition(() => setShowing(showing + 1))}
+        onNext={() => setShowing(showing + 1)}
         onClose={onClose}
       />
     );

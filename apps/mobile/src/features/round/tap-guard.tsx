@@ -1,14 +1,11 @@
 import { Box, type BoxProps } from '@earnstile/ui';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useDelayElapsed } from '../../shell/use-delay-elapsed';
 
 const DOUBLE_TAP_MS = 300;
 
-/** Takes no taps at first, so the second half of a double tap cannot land on it. */
+/** Ignores taps for `DOUBLE_TAP_MS` after mounting, to drop a double tap's second tap. */
 export function TapGuard({ tw = '', ...props }: BoxProps): ReactNode {
-  const [ready, setReady] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return <Box tw={ready ? tw : `pointer-events-none ${tw}`} {...props} />;
+  const acceptsTaps = useDelayElapsed(DOUBLE_TAP_MS);
+  return <Box tw={acceptsTaps ? tw : `pointer-events-none ${tw}`} {...props} />;
 }

@@ -33,12 +33,11 @@ export const ChoiceOption = memo(function ChoiceOption({
   return (
     <Press
       testID="option"
-      aria-label={text}
       disabled={state === 'wrong'}
       tw={answerTile({ state, className: 'flex-row gap-3 px-3.5' })}
       onPress={() => onSelect(text)}
     >
-      <Box tw={markerVariants({ isIdle })}>
+      <Box aria-hidden tw={markerVariants({ isIdle })}>
         {isIdle ? (
           <Text variant="caption" color="muted">
             {formats.number(index + 1)}
