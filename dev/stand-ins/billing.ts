@@ -37,7 +37,7 @@ interface BillingState {
   elsewhere: boolean;
 }
 
-export interface StandInBilling extends Billing {
+interface StandInBilling extends Billing {
   state: StoreApi<BillingState>;
   grant(plan: BillingPlan, elsewhere?: boolean): void;
   /** Lets the subscription run to the end of its period. */

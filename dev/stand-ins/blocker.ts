@@ -29,7 +29,7 @@ interface BlockerState extends BlockerSwitches {
   unanswered: GateRequest | null;
 }
 
-export interface StandInBlocker extends Blocker {
+interface StandInBlocker extends Blocker {
   state: StoreApi<BlockerState>;
   /** Starts watching what is in front, and returns the way to stop. */
   watch(): () => void;

@@ -2,7 +2,7 @@ import { SECOND } from '@earnstile/core';
 import type { Clock } from '@earnstile/mobile/src/services';
 import type { Keep } from './keep';
 
-export interface StandInClock extends Clock {
+interface StandInClock extends Clock {
   /** Time passes: the wall clock and the time since boot both move. */
   pass(ms: number): void;
   /** The clock is turned in the phone's settings: only the wall clock moves. */

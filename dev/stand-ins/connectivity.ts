@@ -2,7 +2,7 @@ import type { Connectivity } from '@earnstile/mobile/src/services';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Keep } from './keep';
 
-export interface StandInConnectivity extends Connectivity {
+interface StandInConnectivity extends Connectivity {
   state: StoreApi<{ flightMode: boolean }>;
 }
 

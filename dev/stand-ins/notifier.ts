@@ -23,7 +23,7 @@ interface NotifierState extends Notices {
   grants: boolean;
 }
 
-export interface StandInNotifier extends Notifier {
+interface StandInNotifier extends Notifier {
   state: StoreApi<NotifierState>;
   /** Starts delivering notices as they fall due, and returns the way to stop. */
   watch(): () => void;

@@ -45,7 +45,7 @@ interface RelayState {
   behaviour: keyof typeof RESULTS;
 }
 
-export interface StandInRelay extends Relay {
+interface StandInRelay extends Relay {
   state: StoreApi<RelayState>;
 }
 

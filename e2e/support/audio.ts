@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 const CLIP_PATH = /clips\/([\w-]+\/[\w-]+)\./;
 
 /** Clip names such as `es/hello`, in the order of their events. */
-export interface ClipLog {
+interface ClipLog {
   started: string[];
   finished: string[];
 }

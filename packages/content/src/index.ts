@@ -4,13 +4,11 @@ import { essentials } from './essentials';
 import { packs } from './packs';
 import { themes } from './themes';
 
-export type { BundledDeck } from './bundled-deck';
 export {
   getPackCover,
   loadClip,
   loadPackEntries,
   meaningLanguage,
-  type ClipSource,
   type PackCover,
   type PackEntry,
 } from './packs';

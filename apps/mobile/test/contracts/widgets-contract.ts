@@ -8,7 +8,7 @@ import {
   WRONG_INDEX,
 } from '../widgets/snapshot';
 
-export interface WidgetsHarness {
+interface WidgetsHarness {
   /** Starts the app. What the widgets have stored survives a restart. */
   start(): Widgets;
   /** Taps a choice of `NOON_CARD` at `NOON`. */

@@ -9,7 +9,7 @@ const BUSY_RETRY_SECONDS = 5;
 const EVERYONE = '*';
 
 /** Both methods throw a `RelayError` for a client that has to wait. */
-export interface Limits {
+interface Limits {
   /** Runs a request, from before its body is read until it is answered. */
   admit(client: string, work: () => Promise<void>): Promise<void>;
   /** Counts a call that is about to cost money. */

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 /** Past this many clients, the one that was seen longest ago is forgotten. */
 export const MAX_CLIENTS = 50_000;
 
-export interface Quota {
+interface Quota {
   /** Zero while the client has calls left. */
   secondsToWait(client: string, now: number): number;
   use(client: string, now: number): void;

@@ -17,7 +17,7 @@ import { badEnding, modelFailure } from './model-failure';
 import { INSTRUCTIONS, orderMessage, type CardOrder } from './prompt';
 
 /** Makes one model call. It rejects only with a `RelayError`. */
-export type CardWriter = (
+type CardWriter = (
   order: CardOrder,
   clientGone: AbortSignal
 ) => Promise<CardsReply>;

@@ -165,7 +165,7 @@ const TOPICS = {
 export type Topic = keyof typeof TOPICS;
 export type ConceptId = (typeof TOPICS)[Topic][number][0];
 
-export interface Concept {
+interface Concept {
   id: ConceptId;
   topic: Topic;
   question: Question;

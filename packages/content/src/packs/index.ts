@@ -5,7 +5,7 @@ import { PACK_LANGUAGES, packId } from './pack-languages';
 
 export { getPackCover, type PackCover } from './covers';
 export type { PackEntry } from './entries';
-export { loadClip, type ClipSource } from './load-clip';
+export { loadClip } from './load-clip';
 export { meaningLanguage } from './meaning-language';
 
 const WORD_COUNT = 120;

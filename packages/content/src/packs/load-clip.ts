@@ -1,7 +1,7 @@
 import { PACK_LANGUAGES, packId, type PackLanguage } from './pack-languages';
 
 /** A Metro asset: its number on a phone, its address on the web. */
-export type ClipSource = number | string;
+type ClipSource = number | string;
 
 const CLIPS: Record<
   PackLanguage,

@@ -14,7 +14,7 @@ const LIMITED = ['apps', 'sites', 'windows'] as const;
 type Limited = (typeof LIMITED)[number];
 
 /** What the device's Blocker can and cannot hold. */
-export interface BlockerBounds {
+interface BlockerBounds {
   limits: Record<Limited, number>;
   essentialApps: readonly string[];
 }

@@ -1,4 +1,4 @@
-export const EXIT_KEY_LENGTH = 8;
+const EXIT_KEY_LENGTH = 8;
 
 /** Without 0, O, 1, I and L, which are mistaken for each other. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

@@ -14,6 +14,6 @@ export * from './kept-lock';
 export type * from './lock-state';
 export * from './lock-status';
 export * from './pass-gate';
-export { targetsOf, valuesOf, type Reach } from './reach';
+export { targetsOf, valuesOf } from './reach';
 export * from './schedule';
 export { createSiteMatcher, readSite, readSites, siteLabel } from './sites';

@@ -7,7 +7,7 @@ import type { LockState } from './lock-state';
 import { reachOf } from './reach';
 import { nextStart, scheduleRuns, type NextStart } from './schedule';
 
-export type LockStatus =
+type LockStatus =
   /** The learner switched it off. */
   | { kind: 'off' }
   /** Nothing is blocking for it: no Blocker, or only sites with those off. */

@@ -9,7 +9,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5];
 export const WEEKEND = [6, 7];
 
 export const PRESETS = ['sleep', 'work', 'evening', 'weekend'] as const;
-export type Preset = (typeof PRESETS)[number];
+type Preset = (typeof PRESETS)[number];
 
 const PRESET_RANGES: Record<Preset, Schedule['ranges']> = {
   sleep: [{ days: EVERY_DAY, start: '22:00', end: '07:00' }],
@@ -29,7 +29,7 @@ export function presetOf({ preset }: Schedule): Preset | undefined {
 }
 
 /** Minutes on the wall clock, with `from` and without `to`. */
-export interface Span {
+interface Span {
   from: number;
   to: number;
 }

@@ -10,18 +10,16 @@ export const FREE_LIMITS = {
 } as const;
 
 /** Everything that needs Pro from the first use. */
-export const PRO_ONLY = [
-  'aiDecks',
-  'ankiPackages',
-  'explanations',
-  'strictFocus',
-  'duels',
-  'themedDecks',
-  'insights',
-] as const;
+type ProOnlyFeature =
+  | 'aiDecks'
+  | 'ankiPackages'
+  | 'explanations'
+  | 'strictFocus'
+  | 'duels'
+  | 'themedDecks'
+  | 'insights';
 
 type LimitedFeature = keyof typeof FREE_LIMITS;
-type ProOnlyFeature = (typeof PRO_ONLY)[number];
 
 /** What the learner was trying to do when the paywall opened. */
 export type ProFeature = LimitedFeature | ProOnlyFeature;

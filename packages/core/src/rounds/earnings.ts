@@ -2,7 +2,7 @@ import type { Round } from '../model/round';
 
 const CLEAN_BONUS_SHARE = 0.5;
 
-export function cleanBonus(cards: number): number {
+function cleanBonus(cards: number): number {
   return Math.ceil(cards * CLEAN_BONUS_SHARE);
 }
 
@@ -11,7 +11,7 @@ export function cleanRoundMinutes(cards: number): number {
   return cards + cleanBonus(cards);
 }
 
-export interface RoundScore {
+interface RoundScore {
   /** A minute for each card right at the first try. */
   earned: number;
   misses: number;

@@ -1,7 +1,7 @@
 import { acceptedForms, alternativesOf } from './accepted-forms';
 import { foldText } from './fold-text';
 
-export interface Mark {
+interface Mark {
   right: boolean;
   /** The right spelling, where an accent was left off and forgiven. */
   spelling?: string;

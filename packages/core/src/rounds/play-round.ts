@@ -20,7 +20,7 @@ function withRound(profile: Profile, owner: string, round?: Round): Profile {
   return { ...profile, rounds: round ? [...others, round] : others };
 }
 
-export interface NewRound {
+interface NewRound {
   id: string;
   owner: string;
   cards: readonly Card[];
@@ -97,7 +97,7 @@ function completeRound(profile: Profile, round: Round): Change {
   };
 }
 
-export interface RoundAnswer {
+interface RoundAnswer {
   roundId: string;
   /** Which showing is answered, from 0, so that a repeat of it does nothing. */
   showing: number;

@@ -7,7 +7,7 @@ import { isExamComing } from './deal';
 import { sumTallies, tallyOf } from './reviews';
 import { reviewAfter } from './sm2';
 
-export interface GivenAnswer extends CardRef {
+interface GivenAnswer extends CardRef {
   right: boolean;
   firstTry: boolean;
   /** The card's review before this answer. */

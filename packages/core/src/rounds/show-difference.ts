@@ -1,6 +1,6 @@
 import { diffChars } from 'diff/lib/diff/character.js';
 
-export interface AnswerPiece {
+interface AnswerPiece {
   text: string;
   /** The learner did not type this part. */
   differs: boolean;

@@ -9,7 +9,7 @@ import { HOURLY_CARD_COUNT } from './deal-hourly-cards';
 import type { WidgetAnswer } from './inbox';
 
 /** Exceeds the size of the inbox, which holds one answer per dealt card. */
-export const MAX_APPLIED_KEYS = 2 * HOURLY_CARD_COUNT;
+const MAX_APPLIED_KEYS = 2 * HOURLY_CARD_COUNT;
 
 /**
  * Records `answer` on the day it was given, in one change with its key, or

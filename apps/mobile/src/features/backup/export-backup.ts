@@ -1,7 +1,7 @@
 import type { ShareResult } from '../../services';
 import type { Store } from '../../store';
 
-export type ExportResult = ShareResult | 'too-big' | 'failed';
+type ExportResult = ShareResult | 'too-big' | 'failed';
 
 /** Hands everything to the learner as one file. It works during focus too. */
 export async function exportBackup(

@@ -19,8 +19,7 @@ interface PlainCards {
   pictures?: PictureFiles;
 }
 
-export type ReviewRequest = ReviewAbout &
-  ({ source: ImportSource } | PlainCards);
+type ReviewRequest = ReviewAbout & ({ source: ImportSource } | PlainCards);
 
 /** Cards are too large for an address, so they wait here for the screen. */
 let waiting: ReviewRequest | null = null;

@@ -1,7 +1,7 @@
 import type * as links from '@earnstile/formats/links';
 import { useLoaded } from '../../shell/use-loaded';
 
-export type LinksModule = typeof links;
+type LinksModule = typeof links;
 
 /** Keeps the compression library out of the start-up bundle. */
 export function loadLinks(): Promise<LinksModule> {

@@ -15,7 +15,7 @@ const AMOUNTS = {
   walkAways: ({ walkAways }) => walkAways,
 } satisfies Record<string, (figures: DayFigures) => number>;
 
-export type MeasureName = keyof typeof AMOUNTS;
+type MeasureName = keyof typeof AMOUNTS;
 
 export interface Measure {
   label: string;

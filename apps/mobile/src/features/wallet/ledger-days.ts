@@ -1,6 +1,6 @@
 import type { LedgerLine } from '@earnstile/core';
 
-export interface LedgerDay {
+interface LedgerDay {
   date: string;
   lines: LedgerLine[];
 }

@@ -10,7 +10,7 @@ import { createWidgetStrings } from './widget-strings';
 /** Enough rows of `days` to mark the current week, forgiven day included. */
 const RECENT_DAY_COUNT = 14;
 
-export interface WidgetSync {
+interface WidgetSync {
   /** Saves the answers that wait in the inbox. */
   applyAnswers(): Promise<void>;
   /** Saves waiting answers, then publishes the snapshot if it has changed. */

@@ -5,7 +5,7 @@ import { loadCards } from '../../library/load-cards';
 /** As many as one round of study holds. */
 const SHOWN = 10;
 
-export interface ShownHardCard extends HardCard {
+interface ShownHardCard extends HardCard {
   card: Card;
 }
 

@@ -1,11 +1,11 @@
-import { createWidgets } from '@earnstile/dev/stand-ins/widgets';
 import { HOUR, ofDeck, type Card } from '@earnstile/core';
 import { createTranslator } from '@earnstile/i18n';
+import { eraseEverything } from '@earnstile/mobile/src/features/backup/erase-everything';
+import { restoreBackup } from '@earnstile/mobile/src/features/backup/restore-backup';
+import { createWidgetSync } from '@earnstile/mobile/src/features/widgets/widget-sync';
+import { openStore, testServices } from '@earnstile/mobile/test/test-services';
 import { createStore } from 'zustand/vanilla';
-import { openStore, testServices } from '../../../test/test-services';
-import { eraseEverything } from '../backup/erase-everything';
-import { restoreBackup } from '../backup/restore-backup';
-import { createWidgetSync } from './widget-sync';
+import { createWidgets } from '../stand-ins/widgets';
 
 const CARDS = Array.from({ length: 30 }, (_, index): Card => ({
   id: `card-${index}`,
