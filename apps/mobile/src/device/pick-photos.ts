@@ -5,7 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
-import { takePickedCopy } from './picked-copy';
+import { deletePickedCopy, takePickedCopy } from './picked-copy';
 
 const JPEG_QUALITY = 0.8;
 
@@ -28,8 +28,8 @@ type PickedPhotos =
   | { ok: true; photos: Photo[] }
   | { ok: false; reason: 'cancelled' | 'camera-denied' | 'unreadable' };
 
-/** Drawing it afresh also leaves behind where and when it was taken. */
-async function redraw(
+/** Scales the photo down to `longestSide`. Re-encoding also strips its metadata. */
+async function reencodePhoto(
   { uri, width, height, mimeType }: ImagePickerAsset,
   { longestSide, keepPng }: PhotoRequest
 ): Promise<Photo[]> {
@@ -45,6 +45,7 @@ async function redraw(
   const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
   context.release();
   image.release();
+  deletePickedCopy(uri);
   const bytes = await takePickedCopy(saved.uri);
   return bytes ? [{ bytes, format }] : [];
 }
@@ -65,7 +66,8 @@ export async function pickPhotos(request: PhotoRequest): Promise<PickedPhotos> {
     if (!assets) return { ok: false, reason: 'cancelled' };
 
     const photos: Photo[] = [];
-    for (const asset of assets) photos.push(...(await redraw(asset, request)));
+    for (const asset of assets)
+      photos.push(...(await reencodePhoto(asset, request)));
     return { ok: true, photos };
   } catch {
     return { ok: false, reason: 'unreadable' };

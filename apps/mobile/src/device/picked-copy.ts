@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 /**
  * Reads the copy that a picker made, and removes it. Gives null, having read
@@ -14,4 +14,9 @@ export async function takePickedCopy(
   } finally {
     file.delete();
   }
+}
+
+/** Deletes the file at `uri` only if it is a copy in the app's cache directory. */
+export function deletePickedCopy(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }

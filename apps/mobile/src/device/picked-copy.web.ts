@@ -12,3 +12,7 @@ export async function takePickedCopy(
     URL.revokeObjectURL(uri);
   }
 }
+
+export function deletePickedCopy(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

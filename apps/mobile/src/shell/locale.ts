@@ -18,9 +18,15 @@ export function useFormats(): Formats {
   return useTranslator().formats;
 }
 
-/** Short facts on one line: "3 apps · all day". */
-export function dotted(
+const RTL_CHARACTER = /[\u0590-\u06FF]/;
+const RTL_MARK = '\u200F';
+
+/** Joins the non-empty `parts` on one line, as in "3 apps · all day". */
+export function joinWithDots(
   ...parts: (string | false | null | undefined)[]
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.filter(Boolean);
+  // The marks keep right-to-left order around a part in Latin letters.
+  const mark = RTL_CHARACTER.test(texts.join()) ? RTL_MARK : '';
+  return texts.map((text) => mark + text).join(' · ');
 }

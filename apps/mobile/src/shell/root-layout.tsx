@@ -50,7 +50,7 @@ export function RootLayout(): ReactNode {
           </Box>
         )}
         <ToastHost />
-        {troubled && <TroubleNotice />}
+        <TroubleNotice />
       </Box>
     </>
   );

@@ -1,4 +1,5 @@
-import { useNavigation } from 'expo-router';
+import { ScreenFocusedContext } from '@earnstile/ui';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { StateSourceContext, useStore, type StateSource } from '../store';
 
@@ -13,6 +14,7 @@ export function ScreenStateProvider({
 }): ReactNode {
   const { state } = useStore();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const stateSource = useMemo<StateSource>(
     () => ({
       getState: state.getState,
@@ -30,6 +32,8 @@ export function ScreenStateProvider({
     [state, navigation]
   );
   return (
-    <StateSourceContext value={stateSource}>{children}</StateSourceContext>
+    <StateSourceContext value={stateSource}>
+      <ScreenFocusedContext value={isFocused}>{children}</ScreenFocusedContext>
+    </StateSourceContext>
   );
 }

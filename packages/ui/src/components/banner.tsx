@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Box } from './box';
 import { Button } from './button';
 import { Icon, type Glyph } from './icon';
@@ -25,13 +26,14 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { fill, ink } = TONES[tone];
-  const alert = tone === 'wrong';
+  const isAlert = tone === 'wrong';
+  useAnnouncement(isAlert && message);
   return (
     <Box
-      role={alert ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       tw={`flex-row gap-3 rounded-lg border border-line p-4 bg-${fill}`}
     >
-      <Icon glyph={icon ?? (alert ? TriangleAlert : Info)} color={ink} />
+      <Icon glyph={icon ?? (isAlert ? TriangleAlert : Info)} color={ink} />
       <Box tw="flex-1 items-start gap-1">
         {!!title && <Text variant="strong">{title}</Text>}
         <Text variant="detail" color={title ? 'muted' : 'ink'}>

@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { Box } from './box';
 import { Icon } from './icon';
 import { Text } from './text';
 
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Box role="alert" tw="flex-row gap-1.5">

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ThemeProvider, useTheme } from '../theme/theme';
 import { brand } from '../tokens';
@@ -14,11 +14,19 @@ const NIGHT = (
   />
 );
 
+/** False inside a screen that is mounted below another. */
+export const ScreenFocusedContext = createContext(true);
+
+/** The most recently mounted `StatusBar` wins, even in an unfocused screen. */
+function LightStatusBar(): ReactNode {
+  return use(ScreenFocusedContext) && <StatusBar style="light" />;
+}
+
 /** The always-dark screen of the gate, rounds and focus. */
 export function NightScreen(props: ScreenProps): ReactNode {
   return (
     <ThemeProvider scheme="dark" locale={useTheme().locale}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <Screen backdrop={NIGHT} {...props} />
     </ThemeProvider>
   );

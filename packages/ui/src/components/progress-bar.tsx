@@ -18,6 +18,7 @@ export function ProgressBar({
   const percent = Math.round(Math.min(Math.max(share || 0, 0), 1) * 100);
   return (
     <Box
+      accessible={!!label}
       role="progressbar"
       aria-label={label}
       aria-hidden={!label}

@@ -11,7 +11,7 @@ import type { Tone } from './tones';
 const ROW = 'min-h-14 flex-row items-center gap-3 py-3';
 
 /** With less room than this for the title, the row's end moves below it. */
-const LEAST_TITLE_WIDTH = 96;
+const MIN_TITLE_WIDTH = 100;
 
 export interface RowProps extends Omit<PressProps, 'children'> {
   title: string;
@@ -43,7 +43,7 @@ export function Row({
       <Box tw="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <Box
           tw="shrink grow"
-          style={{ flexBasis: LEAST_TITLE_WIDTH * textScale() }}
+          style={{ flexBasis: MIN_TITLE_WIDTH * textScale() }}
         >
           <Text variant="strong" color={tone === 'wrong' ? 'wrong' : 'ink'}>
             {title}

@@ -2,9 +2,9 @@ import { cva } from 'class-variance-authority';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollOverflow } from '../hooks/use-scroll-overflow';
 import { useTheme } from '../theme/theme';
 import { Box } from './box';
-import { useScrollOverflow } from './use-scroll-overflow';
 
 const footerVariants = cva('border-t', {
   variants: { divided: { true: 'border-line', false: 'border-transparent' } },
@@ -47,6 +47,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
       testID={testID}
       style={tw('flex-1 bg-page')}
     >

@@ -1,7 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDelayElapsed } from '../hooks/use-delay-elapsed';
 import { useTheme } from '../theme/theme';
 import { Appear } from './appear';
 import { Box } from './box';
@@ -12,6 +18,9 @@ import { Text } from './text';
 /** True below something that covers the screen: open sheets then step aside. */
 export const Covered = createContext(false);
 
+/** iOS cannot present a modal until the previous one has been dismissed. */
+const IOS_PRESENT_DELAY_MS = 60;
+
 export interface SheetProps {
   open: boolean;
   title: string;
@@ -21,18 +30,19 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({
-  open,
+function SheetModal({
   title,
   onClose,
   footer,
   children,
-}: SheetProps): ReactNode {
+}: Omit<SheetProps, 'open'>): ReactNode {
   const { tw, locale } = useTheme();
   const insets = useSafeAreaInsets();
-  if (use(Covered) || !open) return null;
+  const delayElapsed = useDelayElapsed(IOS_PRESENT_DELAY_MS);
   return (
     <Modal
+      visible={Platform.OS !== 'ios' || delayElapsed}
+      supportedOrientations={['portrait', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -47,6 +57,7 @@ export function Sheet({
         />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[
             tw('pointer-events-box-none flex-1 justify-end'),
             { paddingTop: insets.top + 32 },
@@ -85,4 +96,9 @@ export function Sheet({
       </Direction>
     </Modal>
   );
+}
+
+export function Sheet({ open, ...props }: SheetProps): ReactNode {
+  const isCovered = use(Covered);
+  return open && !isCovered && <SheetModal {...props} />;
 }

@@ -4,8 +4,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTheme } from '../theme/theme';
 import { Box } from './box';
 import { IconButton } from './icon-button';
+import { LiveText } from './live-text';
 import { Row } from './row';
-import { Text } from './text';
 
 const REPEAT_MS = 80;
 
@@ -58,13 +58,9 @@ export function Stepper({
       trailing={
         <Box role="group" aria-label={label} tw="flex-row items-center">
           {step(-1)}
-          <Text
-            variant="strong"
-            aria-live="polite"
-            tw="min-w-12 px-1 text-center"
-          >
+          <LiveText variant="strong" tw="min-w-12 px-1 text-center">
             {valueLabel}
-          </Text>
+          </LiveText>
           {step(1)}
         </Box>
       }

@@ -2,7 +2,7 @@ import { cva } from 'class-variance-authority';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { useTheme } from '../theme/theme';
-import { typeStyle, type TextVariant } from '../theme/type-scale';
+import { maxScaleOf, typeStyle, type TextVariant } from '../theme/type-scale';
 import { Box } from './box';
 import { FieldError } from './field-error';
 import { Icon, type Glyph } from './icon';
@@ -22,7 +22,7 @@ const frame = cva(
   }
 );
 
-const input = cva('min-w-0 flex-1 py-3 text-start text-ink', {
+const input = cva('min-w-0 flex-1 py-3 text-ink', {
   variants: { multiline: { true: 'min-h-22', false: 'min-h-12' } },
 });
 
@@ -76,11 +76,14 @@ export function TextField({
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={maxScaleOf(variant)}
           keyboardAppearance={scheme}
           textAlignVertical={multiline ? 'top' : 'center'}
           style={[
             typeStyle(variant, locale.script),
             tw(input({ multiline, className })),
+            // Unlike `Text`, a native `TextInput` does not mirror `left`.
+            { textAlign: locale.rtl ? 'right' : 'left' },
             NO_OUTLINE,
           ]}
           onFocus={(event) => {

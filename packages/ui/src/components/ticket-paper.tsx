@@ -9,6 +9,7 @@ import Svg, {
   Rect,
   Stop,
 } from 'react-native-svg';
+import { useResizeCount } from '../hooks/use-resize-count';
 
 const NOTCH_RADIUS = 12;
 
@@ -50,10 +51,12 @@ export const TicketPaper = memo(function TicketPaper({
   tornColor,
 }: TicketPaperProps): ReactNode {
   const id = useId();
+  // Native SVG caches percentage paths, so a resize must remount it.
+  const [resizeCount, handleLayout] = useResizeCount();
   const { ends, towards } = EDGES[torn];
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+    <View aria-hidden style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+      <Svg key={resizeCount} width="100%" height="100%">
         <Defs>
           <LinearGradient id={`fill${id}`} {...towards}>
             <Stop offset={0} stopColor={outerColor} />

@@ -4,7 +4,7 @@ import {
   Group,
   Row,
   Text,
-  textScale,
+  useIsShortWindow,
   useTheme,
 } from '@earnstile/ui';
 import Camera from 'lucide-react-native/icons/camera';
@@ -12,15 +12,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { TabBody } from '../create/tab-body';
 import { MAX_PHOTOS } from './plan-parts';
 import { ProNotice } from './pro-notice';
 import { ScanDrawing } from './scan-drawing';
 import { MAX_PDF_MB, type Picker, type ScanSource } from './use-scan-source';
-
-/** In a shorter window, the drawing would push the pickers out of view. */
-const MIN_HEIGHT_FOR_DRAWING = 720;
 
 interface ScanStartProps {
   source: ScanSource;
@@ -30,8 +27,8 @@ interface ScanStartProps {
 export function ScanStart({ source, notice }: ScanStartProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  const showsDrawing = height >= MIN_HEIGHT_FOR_DRAWING * textScale();
+  const isShortWindow = useIsShortWindow();
+  const showsDrawing = !isShortWindow;
   const renderSpinner = (picker: Picker): ReactNode =>
     source.busy === picker ? (
       <ActivityIndicator

@@ -1,5 +1,5 @@
 import { noonOf, type LocalDate } from '@earnstile/core';
-import { Box, IconButton, Text } from '@earnstile/ui';
+import { Box, IconButton, LiveText, Text } from '@earnstile/ui';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
@@ -25,9 +25,9 @@ export function Calendar(props: CalendarProps): ReactNode {
     // Wider than the sheet's padding, for seven 44-point days on a small phone.
     <Box tw="-mx-4">
       <Box tw="flex-row items-center ps-4 pe-1">
-        <Text variant="strong" aria-live="polite" tw="flex-1">
+        <LiveText variant="strong" tw="flex-1">
           {formats.date(noonOf(month), 'month')}
-        </Text>
+        </LiveText>
         <IconButton
           directional
           icon={ChevronLeft}

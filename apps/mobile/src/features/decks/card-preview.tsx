@@ -24,6 +24,7 @@ export function CardPreview({
   if (use(Covered)) return null;
   return (
     <Modal
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

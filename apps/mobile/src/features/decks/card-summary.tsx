@@ -3,7 +3,7 @@ import { Box, Text } from '@earnstile/ui';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { CardPicture } from '../round/card-picture';
 
 const THUMBNAIL = 44;
@@ -17,7 +17,7 @@ export function excerpt(text: string): string {
 
 function answerOf({ mode, answer, pairs }: CardContent, t: TFunction): string {
   if (mode === 'match') {
-    return dotted(
+    return joinWithDots(
       ...(pairs ?? []).map((pair) => `${pair.left} – ${pair.right}`)
     );
   }

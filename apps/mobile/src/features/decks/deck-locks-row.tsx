@@ -3,7 +3,7 @@ import { Group, Row, Sheet, SwitchRow, type RowProps } from '@earnstile/ui';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { useApp, useStore } from '../../store';
 import { storeLockDeck } from './actions';
 
@@ -40,7 +40,7 @@ export function DeckLocksRow({ deckId }: { deckId: string }): ReactNode {
   const rowProps = {
     icon: LockIcon,
     title: t('decks.atGate'),
-    detail: dotted(...lockNames) || t('decks.notAtGate'),
+    detail: joinWithDots(...lockNames) || t('decks.notAtGate'),
   };
 
   const [firstLock] = locks;

@@ -1,19 +1,22 @@
 import type { Duel } from '@earnstile/core';
-import { Box, Button, Icon, Text, Ticket } from '@earnstile/ui';
+import {
+  Box,
+  Button,
+  Icon,
+  Text,
+  Ticket,
+  useIsShortWindow,
+} from '@earnstile/ui';
 import Layers from 'lucide-react-native/icons/layers';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Swords from 'lucide-react-native/icons/swords';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { DuelFrame } from './duel-frame';
 import { Headline } from './headline';
 import { Tilted } from './tilted';
 import { MISS_PENALTY_SECONDS, useTimeFormat } from './use-time-format';
-
-/** Below this window height the emblem would push the rules off screen. */
-const MIN_HEIGHT_FOR_EMBLEM = 700;
 
 const RULES = [
   { name: 'oneAttempt', icon: Timer },
@@ -33,7 +36,7 @@ export function ChallengeScreen({
 }: ChallengeScreenProps): ReactNode {
   const { t } = useTranslation();
   const formatTime = useTimeFormat();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const timeLabel = duel.role === 'owner' ? 'yourTime' : 'timeToBeat';
   return (
     <DuelFrame
@@ -57,7 +60,7 @@ export function ChallengeScreen({
               </Box>
             ))}
           >
-            {height >= MIN_HEIGHT_FOR_EMBLEM && (
+            {!isShortWindow && (
               <Box tw="mb-3 h-16 w-16 items-center justify-center rounded-full bg-navy">
                 <Icon glyph={Swords} size={30} color="accent-light" />
               </Box>

@@ -8,7 +8,7 @@ import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { useTimeFormat } from './use-time-format';
 
 const STATUS_ICONS = {
@@ -44,7 +44,7 @@ export function DuelRow({ duel }: { duel: Duel }): ReactNode {
         }
       >
         <Text variant="overline" color={secondaryColor}>
-          {dotted(
+          {joinWithDots(
             t(`duels.status.${status}`),
             formats.date(duel.createdAt, 'day')
           )}
@@ -54,7 +54,7 @@ export function DuelRow({ duel }: { duel: Duel }): ReactNode {
         </Text>
         {score && (
           <Text variant="detail" color={secondaryColor}>
-            {dotted(
+            {joinWithDots(
               t('duels.ownTime', { time: formatTime(score.ownTimeMs) }),
               score.opponentTimeMs !== undefined &&
                 t('duels.friendTime', {

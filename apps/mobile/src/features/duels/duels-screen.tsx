@@ -4,7 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import Swords from 'lucide-react-native/icons/swords';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { PushedScreen } from '../../shell/pushed-screen';
 import { useCollection } from '../../store';
 import { CardList } from '../decks/card-list';
@@ -35,7 +35,7 @@ export function DuelsScreen(): ReactNode {
       footer={
         <Button
           icon={Swords}
-          label={dotted(t('duels.new'), !allowed && t('common.pro'))}
+          label={joinWithDots(t('duels.new'), !allowed && t('common.pro'))}
           onPress={() => (allowed ? setPickerOpen(true) : openPaywall('duels'))}
         />
       }

@@ -10,7 +10,7 @@ import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { useHaptics } from '../../shell/use-haptics';
 import { TapGuard } from '../round/tap-guard';
 import { closeDuel, DuelFrame } from './duel-frame';
@@ -35,7 +35,7 @@ function MissBadge({ attempt }: { attempt: DuelAttempt }): ReactNode {
     <Badge
       icon={RotateCcw}
       iconColor="accent-ink"
-      label={dotted(
+      label={joinWithDots(
         t('wallet.misses', { count }),
         t('duels.penalty', { seconds: count * MISS_PENALTY_SECONDS })
       )}

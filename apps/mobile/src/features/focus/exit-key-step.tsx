@@ -14,9 +14,10 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloseBar } from '../../shell/close-bar';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { showToast } from '../../shell/toast';
 import type { ShareResult } from '../../services';
+import { useAndroidBack } from '../../shell/use-android-back';
 import { useServices } from '../../store';
 import { newExitKey } from './actions';
 
@@ -37,6 +38,7 @@ export function ExitKeyStep({
   const [key] = useState(newExitKey);
   const [result, setResult] = useState<ShareResult | 'failed'>();
   const sent = result === 'shared' || result === 'copied';
+  useAndroidBack(onCancel);
 
   const send = async (): Promise<void> => {
     const shared = await sharing
@@ -84,7 +86,7 @@ export function ExitKeyStep({
             shape="upright"
             end={
               <Text variant="label" color="navy" tw="text-center">
-                {dotted(
+                {joinWithDots(
                   t('common.minutes', { minutes: length }),
                   t('focus.key.once')
                 )}

@@ -1,14 +1,10 @@
-import { Text, textScale } from '@earnstile/ui';
+import { Text, useIsShortWindow } from '@earnstile/ui';
 import { Ring } from '@earnstile/ui/ring';
 import type { ComponentProps, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 const FULL_SIZE = 272;
 const COMPACT_SIZE = 176;
 const THICKNESS = 10;
-
-/** The minimum window height for `FULL_SIZE`, at a text scale of 1. */
-const MIN_WINDOW_HEIGHT = 700;
 
 interface FocusDialProps extends Pick<
   ComponentProps<typeof Ring>,
@@ -26,8 +22,8 @@ export function FocusDial({
   shrinkable,
   ...ring
 }: FocusDialProps): ReactNode {
-  const { height } = useWindowDimensions();
-  const compact = shrinkable && height < MIN_WINDOW_HEIGHT * textScale();
+  const isShortWindow = useIsShortWindow();
+  const compact = shrinkable && isShortWindow;
   return (
     <Ring
       size={compact ? COMPACT_SIZE : FULL_SIZE}

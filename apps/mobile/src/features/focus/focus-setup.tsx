@@ -4,7 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloseBar } from '../../shell/close-bar';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { goBack } from '../../shell/navigation';
 import { useApp, useStore } from '../../store';
 import { openPaywall } from '../pro/open-paywall';
@@ -75,7 +75,7 @@ export function FocusSetup(): ReactNode {
       <Group>
         <SwitchRow
           icon={KeyRound}
-          title={dotted(
+          title={joinWithDots(
             t('focus.strict'),
             needs({ strict: true }) && t('common.pro')
           )}

@@ -2,7 +2,7 @@ import { FOCUS_LENGTHS, type FocusLength } from '@earnstile/core';
 import { Box, card, Press, Text } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 
 interface LengthPickerProps {
   length: FocusLength;
@@ -28,7 +28,7 @@ export function LengthPicker({
           key={minutes}
           role="radio"
           aria-checked={minutes === length}
-          aria-label={dotted(
+          aria-label={joinWithDots(
             t('common.minutes', { minutes }),
             needsPro(minutes) && t('common.pro')
           )}

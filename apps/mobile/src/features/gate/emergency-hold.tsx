@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { GateRequest } from '../../services';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { useHaptics } from '../../shell/use-haptics';
 import { useStore } from '../../store';
 import { spendPass } from './actions';
@@ -132,7 +132,7 @@ export function EmergencyHold({
             <>
               <Icon glyph={LifeBuoy} size={18} color="muted" />
               <Text variant="detail" color="muted" tw="shrink">
-                {dotted(t('gate.hold'), passesLabel)}
+                {joinWithDots(t('gate.hold'), passesLabel)}
               </Text>
             </>
           )}

@@ -1,16 +1,22 @@
-import { Badge, Box, NightScreen, Spotlight, Text } from '@earnstile/ui';
+import {
+  Badge,
+  Box,
+  NightScreen,
+  Spotlight,
+  Text,
+  useIsShortWindow,
+} from '@earnstile/ui';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloseBar } from '../../shell/close-bar';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { useApp } from '../../store';
 import { TargetIcon } from '../apps/target-icon';
 import { useScheduleText } from '../locks/schedule-text';
 import { TapGuard } from '../round/tap-guard';
 import { EmergencyHold } from './emergency-hold';
 import type { GateProps } from './gate-props';
-import { useTargetName } from './use-target-name';
 
 interface GateFrameProps extends GateProps<'shut' | 'limit'> {
   title: string;
@@ -31,7 +37,7 @@ export function GateFrame({
   const scheduleText = useScheduleText();
   const minutes = useApp((state) => state.profile.wallet);
   const { lock, passesLeft } = decision;
-  const targetName = useTargetName(request.target);
+  const isShortWindow = useIsShortWindow();
   const opensLeft = decision.kind === 'limit' ? 0 : decision.opensLeft;
   const wallet = (
     <Badge
@@ -57,14 +63,14 @@ export function GateFrame({
       }
     >
       <Box tw="grow justify-center gap-4">
-        <TargetIcon target={request.target} size="lg" />
+        {!isShortWindow && <TargetIcon target={request.target} size="lg" />}
         <Spotlight tw="gap-1">
           <Text role="heading" variant="title">
             {title}
           </Text>
           <Text variant="detail" color="muted">
-            {dotted(
-              lock.name !== targetName && lock.name,
+            {joinWithDots(
+              lock.name,
               scheduleText(lock.schedule),
               opensLeft !== null &&
                 t('gate.opensLeft', { left: opensLeft, total: lock.dailyCap })

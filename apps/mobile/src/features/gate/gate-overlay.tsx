@@ -1,13 +1,14 @@
 import { decideGate, type GateDecision } from '@earnstile/core';
 import { NightScreen } from '@earnstile/ui';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { GateRequest } from '../../services';
 import { CloseBar } from '../../shell/close-bar';
+import { useAndroidBack } from '../../shell/use-android-back';
 import { useApp, useStore } from '../../store';
 import { FocusCountdown } from '../focus/focus-countdown';
-import { leave } from './actions';
+import { leave, turnBack } from './actions';
 import { LimitScreen } from './limit-screen';
 import { OpeningScreen } from './opening-screen';
 import { PrerenderedPause } from './prerendered-pause';
@@ -27,18 +28,8 @@ function GateScreen({
   const store = useStore();
   const onLeave = (): void => void leave(store, request);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        void leave(store, request);
-        return true;
-      }
-    );
-    return () => subscription.remove();
-  }, [store, request]);
+  useEffect(() => Keyboard.dismiss(), []);
+  useAndroidBack(() => (isPaused ? void turnBack(store, request) : onLeave()));
 
   switch (decision.kind) {
     case 'open':

@@ -6,11 +6,13 @@ import {
   NightScreen,
   Spotlight,
   Text,
+  useDelayElapsed,
+  useIsShortWindow,
+  type TileSize,
 } from '@earnstile/ui';
 import { Ring } from '@earnstile/ui/ring';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDelayElapsed } from '../../shell/use-delay-elapsed';
 import { useApp, useStore } from '../../store';
 import { TargetIcon } from '../apps/target-icon';
 import { turnBack } from './actions';
@@ -22,9 +24,9 @@ interface PauseScreenProps {
   onContinue: () => void;
 }
 
-function RequestIcon(): ReactNode {
+function RequestIcon({ size }: { size: TileSize }): ReactNode {
   const target = useApp((state) => state.request?.target);
-  return target && <TargetIcon target={target} size="xl" />;
+  return target && <TargetIcon target={target} size={size} />;
 }
 
 /** Enables Continue after `PAUSE_MS`. The selected purpose is never stored. */
@@ -33,6 +35,7 @@ export const PauseScreen = memo(function PauseScreen({
 }: PauseScreenProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
+  const isShortWindow = useIsShortWindow();
   const walkAways = useApp((state) => state.profile.today.walkAways);
   const [purpose, setPurpose] = useState<string | null>(null);
   const canContinue = useDelayElapsed(PAUSE_MS);
@@ -67,8 +70,14 @@ export const PauseScreen = memo(function PauseScreen({
       }
     >
       <Box tw="grow items-center justify-center gap-5 pt-4">
-        <Ring size={168} thickness={6} from={0} share={1} duration={PAUSE_MS}>
-          <RequestIcon />
+        <Ring
+          size={isShortWindow ? 116 : 168}
+          thickness={6}
+          from={0}
+          share={1}
+          duration={PAUSE_MS}
+        >
+          <RequestIcon size={isShortWindow ? 'lg' : 'xl'} />
         </Ring>
         <Spotlight tw="w-full gap-2">
           <Text role="heading" variant="title" tw="text-center">

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useLanguage } from '../../shell/locale';
+import { useAndroidBack } from '../../shell/use-android-back';
 import { useStore } from '../../store';
 import { loadPiles, type RoundSource } from '../round/open-round';
 import { RoundFlow } from '../round/round-flow';
@@ -18,7 +19,7 @@ interface ShutGateProps extends GateProps<'shut'> {
 
 /** Switches between the ticket screen and the rounds of a shut lock. */
 export function ShutGate({ isPaused, ...props }: ShutGateProps): ReactNode {
-  const { request, decision, onLeave } = props;
+  const { request, decision } = props;
   const store = useStore();
   const language = useLanguage();
   const [step, setStep] = useState<'ticket' | 'round'>('ticket');
@@ -37,6 +38,8 @@ export function ShutGate({ isPaused, ...props }: ShutGateProps): ReactNode {
     );
     return () => clearTimeout(timer);
   }, [store, deckIds, language]);
+
+  useAndroidBack(() => setStep('ticket'), step === 'round');
 
   if (isPaused) return null;
   if (step === 'ticket') {

@@ -5,7 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { useApp } from '../../store';
 import { MinutesFigure } from '../wallet/minutes-figure';
 import { GateFrame } from './gate-frame';
@@ -88,7 +88,7 @@ export function TicketScreen({
         }
       >
         <Text variant="overline" color="navy" numberOfLines={2}>
-          {dotted(t('gate.admitOne'), name)}
+          {joinWithDots(t('gate.admitOne'), name)}
         </Text>
         <MinutesFigure figure={formats.number(minutesPerTicket)} />
         <Text variant="detail" color="navy">

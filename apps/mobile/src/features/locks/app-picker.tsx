@@ -5,7 +5,7 @@ import {
   CheckRow,
   FieldError,
   Group,
-  Text,
+  LiveText,
   TextField,
 } from '@earnstile/ui';
 import Plus from 'lucide-react-native/icons/plus';
@@ -90,9 +90,9 @@ export function AppPicker({ selected, onChange }: AppPickerProps): ReactNode {
         />
       )}
       {failed && <FieldError message={t('locks.picker.failed')} />}
-      <Text variant="detail" color="muted" aria-live="polite" tw="text-center">
+      <LiveText variant="detail" color="muted" tw="text-center">
         {note()}
-      </Text>
+      </LiveText>
     </Box>
   );
 }

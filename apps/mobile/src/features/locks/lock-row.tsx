@@ -2,7 +2,7 @@ import { valuesOf, type Lock } from '@earnstile/core';
 import { Row } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { LockIcon } from './lock-icon';
 import { openLock } from './open-lock';
 import { StatusBadge } from './status-badge';
@@ -22,7 +22,7 @@ export function LockRow({ lock, inCard }: LockRowProps): ReactNode {
     <Row
       leading={<LockIcon lock={lock} />}
       title={lock.name}
-      detail={dotted(
+      detail={joinWithDots(
         apps > 0 && t('locks.apps', { count: apps }),
         sites > 0 && t('locks.sites', { count: sites }),
         allDay && !inCard && t('locks.schedule.allDay')

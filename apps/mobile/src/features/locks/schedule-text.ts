@@ -5,7 +5,7 @@ import {
   type TimeRange,
 } from '@earnstile/core';
 import { useTranslation } from 'react-i18next';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { wallClock } from './wall-clock';
 
 /** From this many days in a row, only the first and the last are named. */
@@ -45,8 +45,8 @@ export function useScheduleText(
 
   return ({ ranges }) =>
     ranges.length === 0
-      ? dotted(daysText(EVERY_DAY), t('locks.schedule.allDay'))
+      ? joinWithDots(daysText(EVERY_DAY), t('locks.schedule.allDay'))
       : ranges
-          .map((range) => dotted(daysText(range.days), hoursText(range)))
+          .map((range) => joinWithDots(daysText(range.days), hoursText(range)))
           .join(length === 'full' ? '\n' : ' / ');
 }

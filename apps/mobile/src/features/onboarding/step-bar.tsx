@@ -1,9 +1,8 @@
 import { Box, IconButton, TopBar } from '@earnstile/ui';
-import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { useAndroidBack } from '../../shell/use-android-back';
 
 interface StepBarProps {
   /** One-based. */
@@ -18,19 +17,8 @@ export function StepBar({
   onBack,
 }: StepBarProps): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused) return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      }
-    );
-    return () => subscription.remove();
-  }, [isFocused, onBack]);
+  useAndroidBack(onBack);
 
   return (
     <TopBar

@@ -1,9 +1,12 @@
-import { Box, IconTile, Text, type Glyph } from '@earnstile/ui';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
-
-/** Below this window height the icon would push the content out of view. */
-const ICON_MIN_WINDOW_HEIGHT = 720;
+import {
+  Box,
+  IconTile,
+  Text,
+  useAnnouncement,
+  useIsShortWindow,
+  type Glyph,
+} from '@earnstile/ui';
+import type { ReactNode } from 'react';
 
 interface StepTitleProps {
   title: string;
@@ -12,16 +15,14 @@ interface StepTitleProps {
 }
 
 export function StepTitle({ title, detail, icon }: StepTitleProps): ReactNode {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
 
   // All steps share one route, so no navigation event announces `title`.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>
-      {icon && height >= ICON_MIN_WINDOW_HEIGHT && (
+      {icon && !isShortWindow && (
         <IconTile icon={icon} tone="solid" size="lg" />
       )}
       <Box tw="gap-2 pb-1">

@@ -4,7 +4,7 @@ import LockGlyph from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { useApp, useStore } from '../../store';
 import { useDeckTitle } from '../library/use-library';
 import { LockIcon } from '../locks/lock-icon';
@@ -38,7 +38,7 @@ export function LockChooser({ deckId }: { deckId: string }): ReactNode {
           tone={selectedLocks.length > 0 ? 'indigo' : 'quiet'}
           title={t('packs.useInLock')}
           detail={
-            dotted(...selectedLocks.map(({ name }) => name)) ||
+            joinWithDots(...selectedLocks.map(({ name }) => name)) ||
             t('packs.lockHint')
           }
           onPress={locks.length > 0 ? openSheet : openNewLock}
@@ -56,7 +56,7 @@ export function LockChooser({ deckId }: { deckId: string }): ReactNode {
               key={lock.id}
               leading={<LockIcon lock={lock} />}
               title={lock.name}
-              detail={dotted(...lock.deckIds.map(getDeckTitle))}
+              detail={joinWithDots(...lock.deckIds.map(getDeckTitle))}
               checked={selectedLocks.includes(lock)}
               onPress={() => void togglePackInLock(store, lock.id, deckId)}
             />

@@ -1,7 +1,7 @@
 import { Press, ProgressBar, Text, Ticket } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { CardPicture } from '../round/card-picture';
 import { openPack } from './open-pack';
 import type { Pack } from './use-packs';
@@ -18,7 +18,7 @@ export function StartedPackItem({ pack }: { pack: Pack }): ReactNode {
       >
         <Text variant="lead">{cover.nativeName}</Text>
         <Text variant="detail" color="muted" tw="mb-2">
-          {dotted(
+          {joinWithDots(
             title,
             t('packs.seen', { part: progress.seen, total: cardCount })
           )}

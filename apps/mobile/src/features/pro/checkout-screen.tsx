@@ -4,7 +4,7 @@ import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Billing } from '../../services';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { goBack } from '../../shell/navigation';
 import { showToast } from '../../shell/toast';
 import { OfferPicker } from './offer-picker';
@@ -45,7 +45,7 @@ export function CheckoutScreen({
         <Button label={t('common.retry')} onPress={retry} />
       ) : (
         <Button
-          label={dotted(t('pro.subscribe'), price)}
+          label={joinWithDots(t('pro.subscribe'), price)}
           disabled={!chosen}
           busy={busy === 'buy'}
           onPress={() => run('buy')}

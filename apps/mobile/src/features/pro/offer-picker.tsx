@@ -3,7 +3,7 @@ import { Box, card, CheckRow } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Offer } from '../../services';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { getMonthlyPrice, getSaving } from './offers';
 
 interface OfferPickerProps {
@@ -24,7 +24,7 @@ export function OfferPicker({
     const saving = getSaving(offer, offers);
     const price = money(getMonthlyPrice(offer), offer.currency);
     return saving > 0
-      ? dotted(
+      ? joinWithDots(
           t('pro.price.monthly', { price }),
           t('pro.saving', { share: percent(saving) })
         )

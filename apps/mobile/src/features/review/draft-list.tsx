@@ -59,11 +59,11 @@ export function DraftList({
     <Box tw="gap-3 pb-3">
       {heading}
       {drafts && (
-        <Box tw="flex-row items-start gap-2">
+        <Box tw="flex-row flex-wrap items-start justify-between gap-2">
           <Box
             role="radiogroup"
             aria-label={t('decks.show')}
-            tw="flex-1 flex-row flex-wrap gap-2"
+            tw="max-w-full flex-row flex-wrap gap-2"
           >
             <Chip
               label={t('create.check.all', { number: drafts.length })}

@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { CardSummary } from '../decks/card-summary';
 
 interface DraftRowProps {
@@ -23,7 +23,7 @@ export const DraftRow = memo(function DraftRow({
   const { t } = useTranslation();
   const { card, row, problems, notices } = draft;
   const flagged = problems.length > 0;
-  const remarks = dotted(
+  const remarks = joinWithDots(
     duplicate?.of === 'deck' && t('create.check.inDeck'),
     duplicate?.of === 'row' &&
       t('create.check.sameAsRow', { row: duplicate.row }),

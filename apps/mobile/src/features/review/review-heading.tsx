@@ -10,7 +10,7 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import { useApp } from '../../store';
 import { NameSheet } from '../decks/name-sheet';
 import type { Saving } from './use-saving';
@@ -36,7 +36,10 @@ export function ReviewHeading({
   return (
     <Box>
       <Press
-        aria-label={dotted(t('create.check.saveTo'), into?.title ?? title)}
+        aria-label={joinWithDots(
+          t('create.check.saveTo'),
+          into?.title ?? title
+        )}
         tw="min-h-11 max-w-full flex-row items-center gap-2 self-start"
         onPress={() => setOpen(true)}
       >
@@ -46,7 +49,7 @@ export function ReviewHeading({
         <Icon glyph={Pencil} size={18} color="muted" />
       </Press>
       <Text variant="detail" color="muted">
-        {dotted(
+        {joinWithDots(
           fileName,
           cardCount !== undefined && t('common.cards', { count: cardCount }),
           setAsideCount > 0 &&

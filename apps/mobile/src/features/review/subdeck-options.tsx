@@ -1,7 +1,7 @@
 import { CheckRow, Group, Section } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../shell/locale';
+import { joinWithDots } from '../../shell/locale';
 import type { OptionProps } from './option-buttons';
 
 const PATH_SEPARATOR = '::';
@@ -31,7 +31,7 @@ export function SubdeckOptions({ source, drafting }: OptionProps): ReactNode {
             <CheckRow
               key={name}
               title={path.at(-1) ?? name}
-              detail={dotted(
+              detail={joinWithDots(
                 ...path.slice(1, -1),
                 t('common.cards', { count: cardCount })
               )}

@@ -11,13 +11,18 @@ import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 type PunchState =
   'gold' | 'punched' | 'missed' | 'current' | 'waiting' | 'returning';
 
-/** Past this many, punches are drawn small; past the second, the oldest go. */
-const MOST_LARGE = 7;
-const MOST_SHOWN = 30;
+/** Includes the gap to the next punch. */
+const LARGE_PUNCH_WIDTH = 30;
+/** The window width that the margins and the bonus badge take. */
+const RESERVED_WIDTH = 175;
+const MAX_LARGE_PUNCH_COUNT = 12;
+/** Beyond this count, the oldest punches are not drawn. */
+const MAX_PUNCH_COUNT = 30;
 
 const punch = cva('items-center justify-center rounded-full', {
   variants: {
@@ -76,7 +81,11 @@ export function PunchStrip({
   children,
 }: PunchStripProps): ReactNode {
   const total = size + results.filter((right) => !right).length;
-  const stateOf = (index: number): PunchState => {
+  const { width } = useWindowDimensions();
+  const fitsLargePunches =
+    total <= MAX_LARGE_PUNCH_COUNT &&
+    total * LARGE_PUNCH_WIDTH <= width - RESERVED_WIDTH;
+  const getPunchState = (index: number): PunchState => {
     if (results[index]) return gold ? 'gold' : 'punched';
     if (index < results.length) return 'missed';
     if (index === showing) return 'current';
@@ -93,11 +102,11 @@ export function PunchStrip({
         {Array.from({ length: total }, (_, index) => (
           <Punch
             key={index}
-            state={stateOf(index)}
-            small={total > MOST_LARGE}
+            state={getPunchState(index)}
+            small={!fitsLargePunches}
             fresh={isFresh(index)}
           />
-        )).slice(-MOST_SHOWN)}
+        )).slice(-MAX_PUNCH_COUNT)}
       </Box>
       <Box tw="shrink">{children}</Box>
     </Card>

@@ -1,6 +1,5 @@
-import { Box, type BoxProps } from '@earnstile/ui';
+import { Box, useDelayElapsed, type BoxProps } from '@earnstile/ui';
 import type { ReactNode } from 'react';
-import { useDelayElapsed } from '../../shell/use-delay-elapsed';
 
 const DOUBLE_TAP_MS = 300;
 

@@ -2,7 +2,7 @@ import { minutesGained, type LocalDate, type Period } from '@earnstile/core';
 import { Button } from '@earnstile/ui';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { useHaptics } from '../../shell/use-haptics';
 import type { DayBar } from './chart/bar';
 import { DayChart } from './chart/day-chart';
@@ -51,7 +51,7 @@ export function MinutesChart({
         { amount: day.earned, color: 'accent' },
         { amount: day.bonus, color: 'gold' },
       ],
-      reading: dotted(
+      reading: joinWithDots(
         inMinutes(minutesGained(day)),
         beside !== undefined &&
           t('stats.reading', {

@@ -1,7 +1,7 @@
 import { cleanShare, type DayFigures } from '@earnstile/core';
 import { Box, Figure } from '@earnstile/ui';
 import type { ReactNode } from 'react';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { useMeasure } from './use-measure';
 
 const SHOWN = ['clean', 'walkAways', 'spent', 'focus'] as const;
@@ -19,7 +19,10 @@ export function PeriodFigures({ total }: { total: DayFigures }): ReactNode {
             key={name}
             testID={`stats-${name}`}
             value={value}
-            label={dotted(label, share !== null && formats.percent(share))}
+            label={joinWithDots(
+              label,
+              share !== null && formats.percent(share)
+            )}
           />
         );
       })}

@@ -7,7 +7,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { useApp } from '../../store';
 
 const REASONS = {
@@ -32,7 +32,7 @@ export function LedgerRow({ line }: { line: LedgerLine }): ReactNode {
       {...tile}
       testID={`ledger-${line.reason}`}
       title={t(words)}
-      detail={dotted(
+      detail={joinWithDots(
         formats.time(line.at),
         line.ref ? lockName : t('wallet.fromWidget')
       )}

@@ -2,7 +2,7 @@ import type { Stub } from '@earnstile/core';
 import { Text, Ticket } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, useFormats } from '../../shell/locale';
+import { joinWithDots, useFormats } from '../../shell/locale';
 import { useDeckTitle } from '../library/use-library';
 import { useStubCaption } from './use-stub-caption';
 
@@ -31,7 +31,7 @@ export function StubRow({ stub }: { stub: Stub }): ReactNode {
         {caption}
       </Text>
       <Text variant="strong" color={ink} numberOfLines={3}>
-        {dotted(outcome, titleOf(stub.deckId))}
+        {joinWithDots(outcome, titleOf(stub.deckId))}
       </Text>
     </Ticket>
   );

@@ -1,5 +1,5 @@
 import { CARD_MODES, type CardMode } from '@earnstile/core';
-import { Box, OptionTile, type Glyph } from '@earnstile/ui';
+import { OptionGrid, type Glyph } from '@earnstile/ui';
 import Image from 'lucide-react-native/icons/image';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -37,22 +37,15 @@ export function ModeField(): ReactNode {
   }
 
   return (
-    <Box
-      role="radiogroup"
-      aria-label={t('decks.card.mode')}
-      tw="flex-row flex-wrap gap-2"
-    >
-      {CARD_MODES.map((mode) => (
-        <OptionTile
-          key={mode}
-          role="radio"
-          tw="grow basis-[30%]"
-          icon={ICONS[mode]}
-          label={t(`decks.mode.${mode}`)}
-          selected={mode === field.value}
-          onPress={() => selectMode(mode)}
-        />
-      ))}
-    </Box>
+    <OptionGrid
+      label={t('decks.card.mode')}
+      options={CARD_MODES.map((mode) => ({
+        value: mode,
+        icon: ICONS[mode],
+        label: t(`decks.mode.${mode}`),
+      }))}
+      value={field.value}
+      onChange={selectMode}
+    />
   );
 }

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../../shell/locale';
+import { joinWithDots } from '../../../shell/locale';
 import { useApp, useServices } from '../../../store';
 import { TargetIcon } from '../../apps/target-icon';
 import { AppPicker } from '../app-picker';
@@ -35,7 +35,7 @@ export function AppsField({ apps, onChange }: AppsFieldProps): ReactNode {
   return (
     <>
       <Press
-        aria-label={dotted(title, ...names)}
+        aria-label={joinWithDots(title, ...names)}
         tw="flex-row items-start gap-3"
         onPress={() => setChoosing(true)}
       >
@@ -56,7 +56,7 @@ export function AppsField({ apps, onChange }: AppsFieldProps): ReactNode {
         onClose={close}
         footer={
           <Button
-            label={dotted(
+            label={joinWithDots(
               t('common.done'),
               some && t('locks.apps', { count: apps.length })
             )}

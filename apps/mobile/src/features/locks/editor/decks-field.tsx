@@ -10,7 +10,7 @@ import {
 import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted } from '../../../shell/locale';
+import { joinWithDots } from '../../../shell/locale';
 import { openPaywall } from '../../pro/open-paywall';
 import { toggled } from '../toggled';
 import { useDeckChoices } from './use-deck-choices';
@@ -37,7 +37,7 @@ export function DecksField({ deckIds, onChange }: DecksFieldProps): ReactNode {
       <Row
         icon={Layers}
         title={t('locks.editor.decks')}
-        detail={dotted(...chosen.map(({ title }) => title))}
+        detail={joinWithDots(...chosen.map(({ title }) => title))}
         onPress={() => setChoosing(true)}
       />
       <Sheet

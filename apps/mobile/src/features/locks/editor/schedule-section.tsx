@@ -7,13 +7,12 @@ import {
   type TimeRange,
 } from '@earnstile/core';
 import {
-  Box,
   Button,
   Card,
   FieldError,
-  OptionTile,
+  LiveText,
+  OptionGrid,
   Section,
-  Text,
 } from '@earnstile/ui';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -61,28 +60,21 @@ export function ScheduleSection(): ReactNode {
     <Section title={t('locks.schedule.title')}>
       <FieldError message={error} />
       <Card tw="gap-4">
-        <Box
-          role="radiogroup"
-          aria-label={t('locks.schedule.title')}
-          tw="flex-row flex-wrap gap-2"
-        >
-          {KINDS.map((option) => (
-            <OptionTile
-              key={option}
-              role="radio"
-              tw="grow basis-[30%]"
-              icon={SCHEDULE_ICONS[option]}
-              label={t(`locks.schedule.${option}`)}
-              selected={option === kind}
-              onPress={() => selectKind(option)}
-            />
-          ))}
-        </Box>
+        <OptionGrid
+          label={t('locks.schedule.title')}
+          options={KINDS.map((value) => ({
+            value,
+            icon: SCHEDULE_ICONS[value],
+            label: t(`locks.schedule.${value}`),
+          }))}
+          value={kind}
+          onChange={selectKind}
+        />
         <WeekPicture schedule={schedule} />
         {kind !== 'custom' && (
-          <Text variant="detail" color="muted" aria-live="polite">
+          <LiveText variant="detail" color="muted">
             {scheduleText(schedule)}
-          </Text>
+          </LiveText>
         )}
       </Card>
       {kind === 'custom' && (

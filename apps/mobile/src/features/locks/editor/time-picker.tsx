@@ -5,7 +5,7 @@ import { useCalendars } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { dotted, useFormats } from '../../../shell/locale';
+import { joinWithDots, useFormats } from '../../../shell/locale';
 import { timeOfDay, wallClock } from '../wall-clock';
 
 export interface TimePickerProps {
@@ -53,7 +53,7 @@ export function TimePicker({
         size="sm"
         variant="quiet"
         label={shown}
-        aria-label={dotted(label, shown)}
+        aria-label={joinWithDots(label, shown)}
         onPress={() => setOpen(true)}
       />
       {dialog ? (

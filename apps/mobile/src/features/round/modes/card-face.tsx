@@ -1,9 +1,16 @@
-import { Badge, Box, Card, Spotlight, Text } from '@earnstile/ui';
+import {
+  Badge,
+  Box,
+  Card,
+  Spotlight,
+  Text,
+  useAnnouncement,
+  useIsShortWindow,
+} from '@earnstile/ui';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
-import { dotted } from '../../../shell/locale';
+import { joinWithDots } from '../../../shell/locale';
 import { CardPicture } from '../card-picture';
 import { ClipButton } from '../clip-button';
 import { sizeFor, type FaceProps } from './mode';
@@ -29,13 +36,13 @@ export function CardFace({
   children,
 }: CardFaceProps): ReactNode {
   const { t } = useTranslation();
-  const praise = verdict?.right ? dotted(t('round.right'), rightNote) : '';
+  const successMessage = verdict?.right
+    ? joinWithDots(t('round.right'), rightNote)
+    : '';
   const mayListen =
     !!card.audioText && (card.audioText === card.prompt || verdict !== null);
-
-  useEffect(() => {
-    if (praise) AccessibilityInfo.announceForAccessibility(praise);
-  }, [praise]);
+  const hasSmallPicture = useIsShortWindow() || verdict?.right === false;
+  useAnnouncement(successMessage);
 
   return (
     <Card padded={false} tw="grow justify-center gap-4 rounded-xl px-5 py-6">
@@ -43,13 +50,13 @@ export function CardFace({
         <CardPicture
           imageUri={card.imageUri}
           width="100%"
-          height={verdict?.right === false ? 72 : 132}
+          height={hasSmallPicture ? 72 : 132}
         />
       )}
       <Box tw="flex-row items-center gap-3">
         <Spotlight tw="flex-1 gap-2">
           <Text variant="overline" color="muted" numberOfLines={2}>
-            {dotted(deckTitle, task)}
+            {joinWithDots(deckTitle, task)}
           </Text>
           <Text
             testID="prompt"
@@ -68,12 +75,12 @@ export function CardFace({
         role="status"
         tw="pointer-events-none absolute inset-x-0 -top-2 items-center"
       >
-        {!!praise && (
+        {!!successMessage && (
           <Badge
             testID="right"
             tone="right"
             icon={Check}
-            label={praise}
+            label={successMessage}
             tw="border-right"
           />
         )}

@@ -3,7 +3,7 @@ import { Box, Text } from '@earnstile/ui';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { dotted } from '../../../shell/locale';
+import { joinWithDots } from '../../../shell/locale';
 import { useHaptics } from '../../../shell/use-haptics';
 import { useServices } from '../../../store';
 import { answerTile, type TileState } from './answer-tile';
@@ -51,7 +51,7 @@ export function MatchMode({
       one.side === 'left' ? [one.text, other.text] : [other.text, one.text];
     setSelected(null);
     if (!isPair(pairs, { left, right }))
-      onAnswer({ right: false, picked: dotted(left, right) });
+      onAnswer({ right: false, picked: joinWithDots(left, right) });
     else if (matched.length + 2 === tiles.length) onAnswer({ right: true });
     else {
       feel('tick');

@@ -1,9 +1,9 @@
 import { markTyped } from '@earnstile/core';
-import { Box, Button, Text, TextField } from '@earnstile/ui';
+import { Box, Button, Text, TextField, useAnnouncement } from '@earnstile/ui';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput } from 'react-native';
-import { dotted } from '../../../shell/locale';
+import { joinWithDots } from '../../../shell/locale';
 import { CardFace } from './card-face';
 import { GapSentence } from './gap-sentence';
 import type { ModeProps } from './mode';
@@ -18,6 +18,9 @@ export function TypedMode({ deck, onAnswer, ...face }: ModeProps): ReactNode {
   const task = t(card.mode === 'gap' ? 'round.task.gap' : 'round.task.typed');
   const blank = typed.trim() === '';
   const tone = verdict ? (verdict.right ? 'right' : 'wrong') : undefined;
+  const spellingNote =
+    verdict?.spelling && t('round.spelling', { spelling: verdict.spelling });
+  useAnnouncement(spellingNote);
 
   useEffect(() => {
     if (tone === 'wrong') Keyboard.dismiss();
@@ -54,7 +57,7 @@ export function TypedMode({ deck, onAnswer, ...face }: ModeProps): ReactNode {
         <TextField
           ref={input}
           hideLabel
-          label={dotted(task, card.prompt)}
+          label={joinWithDots(task, card.prompt)}
           variant="lead"
           value={typed}
           verdict={tone}
@@ -71,9 +74,9 @@ export function TypedMode({ deck, onAnswer, ...face }: ModeProps): ReactNode {
           onChangeText={(text) => !verdict && setTyped(text)}
           onSubmitEditing={check}
         />
-        {!!verdict?.spelling && (
+        {!!spellingNote && (
           <Text role="alert" variant="label" color="right">
-            {t('round.spelling', { spelling: verdict.spelling })}
+            {spellingNote}
           </Text>
         )}
       </CardFace>

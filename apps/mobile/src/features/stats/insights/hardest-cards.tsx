@@ -13,7 +13,7 @@ import Check from 'lucide-react-native/icons/check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dotted, useLanguage } from '../../../shell/locale';
+import { joinWithDots, useLanguage } from '../../../shell/locale';
 import { useLoaded } from '../../../shell/use-loaded';
 import { useStore } from '../../../store';
 import { useAnswerText } from '../../library/use-answer-text';
@@ -56,7 +56,7 @@ export function HardestCards({ decks }: { decks: readonly Deck[] }): ReactNode {
                     {card.prompt}
                   </Text>
                   <Text variant="detail" color="muted" numberOfLines={1}>
-                    {dotted(getAnswerText(card), getDeckTitle(deckId))}
+                    {joinWithDots(getAnswerText(card), getDeckTitle(deckId))}
                   </Text>
                 </Box>
                 <Badge
