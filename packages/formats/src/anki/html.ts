@@ -1,4 +1,4 @@
-import { Parser } from 'htmlparser2';
+import { Parser, type Handler } from 'htmlparser2';
 import { checkTagCount } from './tag-limit';
 
 /** One side of an Anki card, without its markup. */
@@ -64,8 +64,7 @@ function breakLine(): void {
   if (pending[0] !== '\n') pending = '\n';
 }
 
-/** One parser serves every field, since making one costs more than using it. */
-const parser = new Parser({
+const handler: Partial<Handler> = {
   onopentag(name, { style, src, hidden }) {
     const parent = open.at(-1);
     const isHidden =
@@ -105,7 +104,21 @@ const parser = new Parser({
       text += name === 'rt' ? inner && `(${inner})` : shift(inner, name);
     }
   },
-});
+};
+
+/**
+ * Shared by all fields, because constructing a parser costs more than parsing
+ * one. `detachStrings` would copy each text node out of a field that is kept.
+ */
+const parser = new Parser(handler, { detachStrings: false });
+
+function resetParserState(): void {
+  text = '';
+  pictures = [];
+  hasPlayer = false;
+  open = [];
+  pending = '';
+}
 
 export function readSide(html: string): Side {
   if (!NEEDS_WORK.test(html)) {
@@ -113,7 +126,7 @@ export function readSide(html: string): Side {
   }
   checkTagCount(html, '<');
   const silent = html.includes('[') ? html.replace(SOUND, '') : html;
-  [text, pictures, hasPlayer, open, pending] = ['', [], false, [], ''];
+  resetParserState();
   parser.parseComplete(
     html.includes('[') ? silent.replace(ANKI_TAG, '') : html
   );

@@ -4,6 +4,7 @@ it.each([
   '#separator:tab\n#html:true\n#guid column:1\n#notetype column:2\n#tags column:5\n"E2#?"\tBasic\t<b>cat</b>\tgato&nbsp;\tpet',
   '#separator:Semicolon\n#columns:Tags;Back;Front\n#tags column:1\npet;gato;cat',
   '#separator:,\n#html:false\ncat,gato',
+  '#separator:space\n"cat"   "gato"',
   '#separator:tab;;\n#html:true;;\n#guid column:1;;\nx7;cat;gato',
   'Pets\n\n#separator:tab\n<i>cat</i>\tgato',
 ])('reads %j', async (text) => {

@@ -3,9 +3,27 @@ import { MAX_CARDS } from '../limits';
 import { Refused, type Outcome } from '../outcome';
 import { attempt, type Work } from '../work';
 import { finishCard } from './choose-mode';
-import type { Draft, DraftNotice, DraftOptions, ImportSource } from './types';
+import type {
+  Draft,
+  DraftNotice,
+  DraftOptions,
+  Entry,
+  ImportSource,
+} from './types';
 
 const NO_NOTICES: readonly DraftNotice[] = [];
+
+function createDraft(key: string, entry: Entry, options: DraftOptions): Draft {
+  const card = finishCard(entry.card, options);
+  return {
+    key,
+    row: entry.row,
+    card,
+    // `entry.problem` is the cause of any others.
+    problems: entry.problem ? [entry.problem] : cardProblems(card),
+    notices: entry.notices ?? NO_NOTICES,
+  };
+}
 
 /** A source's cards in its own order, flagged ones included. */
 export function draftCards(
@@ -14,20 +32,16 @@ export function draftCards(
   work: Work = {}
 ): Promise<Outcome<{ drafts: Draft[] }>> {
   return attempt(work, async (pacer) => {
-    const read = source.records.reader(options);
+    const readEntries = source.records.reader(options);
     const drafts: Draft[] = [];
-    await pacer.each(new Array(source.records.count), 1, (_, index) => {
-      read(index).forEach((entry, part) => {
-        const card = finishCard(entry.card, options);
-        drafts.push({
-          key: `${index}.${part}`,
-          row: entry.row,
-          card,
-          // The reader's problem is the cause of any others.
-          problems: entry.problem ? [entry.problem] : cardProblems(card),
-          notices: entry.notices ?? NO_NOTICES,
-        });
-      });
+    await pacer.each(new Array(source.records.count), 1, (_, recordIndex) => {
+      let entryIndex = 0;
+      for (const entry of readEntries(recordIndex)) {
+        drafts.push(
+          createDraft(`${recordIndex}.${entryIndex}`, entry, options)
+        );
+        entryIndex += 1;
+      }
       if (drafts.length > MAX_CARDS) throw new Refused('too-many-cards');
     });
     return { drafts };

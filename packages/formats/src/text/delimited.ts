@@ -13,29 +13,49 @@ interface Slice {
 }
 
 /**
- * In `"Hola" means` the quote opens no quoted cell, yet a CSV parser would read
- * on into the next rows for its end. So such a cell is quoted properly first.
+ * Matches a cell that starts with a quote. The groups are its leading padding
+ * and, only if a quote also closes the cell, its trailing padding.
+ * The literal quote comes first so that other positions fail on one comparison.
  */
-function* slices(text: string, delimiter: string): Generator<Slice> {
-  const mark = `[${delimiter}]`;
-  const quotedCell = new RegExp(
-    `(^|${mark})( *)(?:("[^"]*(?:""[^"]*)*")( *)(?=${mark}|$)|("[^${delimiter}\\n]*))`,
-    'gm'
-  );
-  let cell = quotedCell.exec(text);
-  for (let at = 0; at < text.length;) {
-    let end = lineEnd(text, at + SLICE_LENGTH);
+function createQuotedCellPattern(delimiter: string): RegExp {
+  const openingQuote = `"(?<=(?:^|[${delimiter}])( *)")`;
+  const quotedRest = `[^"]*(?:""[^"]*)*"( *)(?=[${delimiter}]|$)`;
+  const unquotedRest = `[^${delimiter}\\n]*`;
+  return new RegExp(`${openingQuote}(?:${quotedRest}|${unquotedRest})`, 'gm');
+}
+
+/**
+ * In `"Hola" means` the quote opens no quoted cell, yet a CSV parser would read
+ * on into the next rows for its end. So such a cell is quoted properly first,
+ * and the padding around a quoted cell is removed.
+ */
+function* generateSlices(text: string, delimiter: string): Generator<Slice> {
+  const pattern = createQuotedCellPattern(delimiter);
+  let match = pattern.exec(text);
+  // Keeps a `delimiter` that is a space from being removed as padding.
+  let minCellIndex = 0;
+  for (let index = 0; index < text.length;) {
+    let end = lineEnd(text, index + SLICE_LENGTH);
     let csv = '';
-    for (; cell && cell.index < end; cell = quotedCell.exec(text)) {
-      if (quotedCell.lastIndex > end) end = lineEnd(text, quotedCell.lastIndex);
-      const [, before, lead, quoted, trail, stray = ''] = cell;
-      if (quoted && !lead && !trail) continue;
-      const mended = quoted ?? `"${stray.replace(/"/g, '""')}"`;
-      csv += text.slice(at, cell.index) + before + mended;
-      at = quotedCell.lastIndex;
+    for (; match && match.index < end; match = pattern.exec(text)) {
+      if (pattern.lastIndex > end) end = lineEnd(text, pattern.lastIndex);
+      const leadingPadding = match[1] ?? '';
+      const trailingPadding = match[2];
+      if (leadingPadding === '' && trailingPadding === '') continue;
+      const isQuoted = trailingPadding !== undefined;
+      const cell = isQuoted
+        ? match[0].trimEnd()
+        : `"${match[0].replace(/"/g, '""')}"`;
+      const cellIndex = Math.max(
+        match.index - leadingPadding.length,
+        minCellIndex
+      );
+      csv += text.slice(index, cellIndex) + cell;
+      index = pattern.lastIndex;
+      minCellIndex = index + 1;
     }
-    yield { csv: csv + text.slice(at, end), end };
-    at = end + 1;
+    yield { csv: csv + text.slice(index, end), end };
+    index = end + 1;
   }
 }
 
@@ -57,7 +77,7 @@ export async function readDelimited(
   const rows: Row[] = [];
   const cutAt = cutOffLine(text, delimiter);
   let line = 1;
-  for (const { csv, end } of slices(text, delimiter)) {
+  for (const { csv, end } of generateSlices(text, delimiter)) {
     const { data } = Papa.parse<string[]>(csv, { delimiter, newline: '\n' });
     const hasTallCells = countLineBreaks(csv) >= data.length;
     for (const cells of data) {
