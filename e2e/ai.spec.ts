@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { makePdf } from '../packages/formats/test/make-pdf';
 import { expect, test, type Phone } from './support';
-import { getTextbox, getVisibleText } from './support/decks';
+import { chooseFiles, type TestFile } from './support/files';
+import { getTextbox, getVisibleText } from './support/locators';
 
 const TOPIC = 'Photosynthesis';
 const FIRST_CARD = 'Where in a plant cell does photosynthesis happen?';
@@ -23,25 +24,15 @@ async function typeTopic(phone: Phone, pro = true) {
   await getTopicField(phone.page).fill(TOPIC);
 }
 
-interface Upload {
-  name: string;
-  mimeType: string;
-  buffer: Buffer;
-}
-
-async function pickFiles(page: Page, opener: string, files: Upload[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await findButton(page, opener).click();
-  await (await chooser).setFiles(files);
-}
-
-const pickPdf = (page: Page, buffer: Buffer) =>
-  pickFiles(page, 'Choose a PDF', [
-    { name: 'Plants.pdf', mimeType: 'application/pdf', buffer },
-  ]);
+const pickPdf = (page: Page, content: Buffer) =>
+  chooseFiles(findButton(page, 'Choose a PDF'), {
+    name: 'Plants.pdf',
+    mimeType: 'application/pdf',
+    content,
+  });
 
 /** A JPEG whose Exif block says where it was taken. */
-async function createPhoto(page: Page, width: number): Promise<Upload> {
+async function createPhoto(page: Page, width: number): Promise<TestFile> {
   const uri = await page.evaluate((side) => {
     const canvas = document.createElement('canvas');
     Object.assign(canvas, { width: side, height: side / 2 });
@@ -50,8 +41,8 @@ async function createPhoto(page: Page, width: number): Promise<Upload> {
   const jpeg = Buffer.from(uri.split(',')[1], 'base64');
   const exif = Buffer.from('Exif\0\0taken at home');
   const marker = Buffer.from([0xff, 0xd8, 0xff, 0xe1, 0, exif.length + 2]);
-  const buffer = Buffer.concat([marker, exif, jpeg.subarray(2)]);
-  return { name: 'page.jpg', mimeType: 'image/jpeg', buffer };
+  const content = Buffer.concat([marker, exif, jpeg.subarray(2)]);
+  return { name: 'page.jpg', mimeType: 'image/jpeg', content };
 }
 
 test(
@@ -213,7 +204,10 @@ test('a photo is scaled down and loses its metadata', async ({
   page,
 }) => {
   await openTab(phone, 'Scan/PDF');
-  await pickFiles(page, 'Take a photo', [await createPhoto(page, 2000)]);
+  await chooseFiles(
+    findButton(page, 'Take a photo'),
+    await createPhoto(page, 2000)
+  );
 
   const image = page.getByAltText('Page 1');
   await expect(image).toHaveJSProperty('naturalWidth', 1600);
@@ -229,10 +223,9 @@ test('photos past the limit are left out with a notice', async ({
   page,
 }) => {
   await openTab(phone, 'Scan/PDF');
-  await pickFiles(
-    page,
-    'Choose photos',
-    Array(13).fill(await createPhoto(page, 20))
+  await chooseFiles(
+    findButton(page, 'Choose photos'),
+    ...Array(13).fill(await createPhoto(page, 20))
   );
   await expect(page.getByRole('alert')).toContainText('Only 12 photos');
   await expect(findButton(page, 'Take a photo')).toBeHidden();

@@ -10,7 +10,9 @@ import {
   exportBackup,
   restoreBackup,
 } from './support/backup';
-import { getButton, readStoredPictureNames } from './support/decks';
+import { readStoredPictureNames } from './support/decks';
+import { startFocus } from './support/focus';
+import { getButton } from './support/locators';
 
 const FIXTURE = new Uint8Array(
   readFileSync(getFixturePaths(FORMAT_VERSION).backup)
@@ -147,18 +149,24 @@ test.describe('backup @progress', () => {
     expect(await readStoredData(phone)).toEqual(expected);
   });
 
-  test('a restore and a delete wait for focus to end, but an export does not', async ({
-    page,
-    phone,
-  }) => {
+  test('an export works during focus', async ({ page, phone }) => {
     await phone.start({ path: '/focus' });
-    await page.getByRole('button', { name: 'Start focus' }).click();
-    await expect(getButton(page, 'End early')).toBeVisible();
+    await startFocus(page);
     await phone.openLink('/settings');
 
     expect(unzipSync(await exportBackup(page))).toHaveProperty([
       'profile.json',
     ]);
+  });
+
+  test('restore and delete are disabled until focus ends', async ({
+    page,
+    phone,
+  }) => {
+    await phone.start({ path: '/focus' });
+    await startFocus(page);
+    await phone.openLink('/settings');
+
     await expect(
       page.getByRole('button', { name: 'Delete everything' })
     ).toBeDisabled();
@@ -177,16 +185,15 @@ test.describe('delete everything @progress', () => {
     phone,
   }) => {
     const personalText = /Cell biology|Social|news\.example\.com/;
-    const getScheduledNotices = async () => (await phone.notices()).scheduled;
     await phone.start({ generatedProfile: { dayCount: 3 }, path: '/settings' });
     expect(await phone.storedText()).toMatch(personalText);
-    await expect.poll(getScheduledNotices).toHaveLength(1);
+    await expect.poll(phone.getScheduledNotices).toHaveLength(1);
 
     await deleteEverything(page);
 
     await expect(page).toHaveURL(/welcome/);
     await expect.poll(() => phone.storedText()).not.toMatch(personalText);
-    await expect.poll(getScheduledNotices).toEqual([]);
+    await expect.poll(phone.getScheduledNotices).toEqual([]);
     await phone.openApp('Clips');
     await expect(phone.app('Clips')).toBeVisible();
   });

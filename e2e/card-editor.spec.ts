@@ -1,14 +1,9 @@
 import { PNG } from '@earnstile/formats/test/anki-package';
 import type { Page } from '@playwright/test';
 import { expect, test, type Phone } from './support';
-import {
-  chooseFile,
-  getButton,
-  getTextbox,
-  getVisibleText,
-  readStoredCards,
-  readStoredPictureNames,
-} from './support/decks';
+import { readStoredCards, readStoredPictureNames } from './support/decks';
+import { chooseFiles } from './support/files';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 import { SIX_MODES } from './support/six-modes';
 
 async function openNewCard(phone: Phone, modeLabel: string, cardCount = 0) {
@@ -116,7 +111,7 @@ test('saves a match card with the default prompt', async ({ page, phone }) => {
 test.describe('a picture card', () => {
   test.beforeEach(async ({ page, phone }) => {
     await openNewCard(phone, 'Picture');
-    await chooseFile(getButton(page, 'Choose a picture'), {
+    await chooseFiles(getButton(page, 'Choose a picture'), {
       name: 'red.png',
       mimeType: 'image/png',
       content: PNG,

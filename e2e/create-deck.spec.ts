@@ -9,15 +9,13 @@ import type { Route } from '@playwright/test';
 import { expect, test } from './support';
 import {
   createCsvFile,
-  getButton,
-  getTextbox,
-  getVisibleText,
   importFile,
   readStoredCards,
   readStoredPictureNames,
   saveImport,
-  type TestFile,
 } from './support/decks';
+import { type TestFile } from './support/files';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 
 async function createAnkiFile(): Promise<TestFile> {
   const content = await buildAnkiPackage({

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { getButton, getTextbox, getVisibleText } from './support/decks';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 import { Player } from './support/round';
 import { SIX_MODES } from './support/six-modes';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-import { getButton } from './support/decks';
+import { getButton } from './support/locators';
 import { advanceToAppsStep, lockClips } from './support/onboarding';
 import { Player } from './support/round';
 

@@ -1,6 +1,5 @@
 import type { CardContent, Duel, Snapshot } from '@earnstile/core';
 import { expect, type Phone } from './support';
-import { getButton, getVisibleText } from './support/decks';
 import {
   encodeLink,
   extractLink,
@@ -8,6 +7,7 @@ import {
   shareMessage,
   test,
 } from './support/friend';
+import { getButton, getVisibleText } from './support/locators';
 import { Player } from './support/round';
 import { SIX_MODES } from './support/six-modes';
 

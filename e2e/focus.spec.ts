@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test, type Phone } from './support';
+import { startFocus } from './support/focus';
 import { Player } from './support/round';
-
-async function startFocus(page: Page) {
-  await page.getByRole('button', { name: 'Start focus' }).click();
-  await expect(page.getByRole('timer')).toBeVisible();
-}
 
 /** Starts a strict 45-minute session and returns its exit key. */
 async function startStrictFocus(page: Page) {
@@ -29,8 +25,8 @@ async function endFocusEarly(page: Page, exitKey?: string) {
 }
 
 async function getScheduledEndNotice(phone: Phone) {
-  const { scheduled } = await phone.notices();
-  return scheduled.find(({ id }) => id === 'focus-end');
+  const notices = await phone.getScheduledNotices();
+  return notices.find(({ id }) => id === 'focus-end');
 }
 
 test('during focus the gate shows only the countdown @check-5', async ({

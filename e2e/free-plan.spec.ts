@@ -1,13 +1,8 @@
 import { isPro } from '@earnstile/core';
-import { readFile } from 'node:fs/promises';
 import { expect, test } from './support';
-import {
-  getButton,
-  getTextbox,
-  importFile,
-  readStoredCards,
-  saveImport,
-} from './support/decks';
+import { importFile, readStoredCards, saveImport } from './support/decks';
+import { downloadFile } from './support/files';
+import { getButton, getTextbox } from './support/locators';
 import { Player } from './support/round';
 
 test('an Anki text export imports without Pro', async ({ page, phone }) => {
@@ -60,10 +55,9 @@ test.describe('after Pro lapses, a deck over the free limits', () => {
 
   test('can be exported', async ({ page }) => {
     await getButton(page, 'Share deck').click();
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      page.getByRole('button', { name: 'Export as CSV' }).click(),
-    ]);
-    expect(await readFile(await download.path(), 'utf8')).toContain('51 + 100');
+    const { content } = await downloadFile(
+      page.getByRole('button', { name: 'Export as CSV' })
+    );
+    expect(content.toString('utf8')).toContain('51 + 100');
   });
 });

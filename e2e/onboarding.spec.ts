@@ -1,9 +1,8 @@
 import { APP_IDS, expect, test } from './support';
-import { getButton } from './support/decks';
+import { getButton, getHeading } from './support/locators';
 import {
   advanceToAppsStep,
   completeStep,
-  getHeading,
   lockClips,
   STEP_TITLES,
 } from './support/onboarding';

@@ -5,8 +5,10 @@ import {
   exportBackup,
   restoreBackup,
 } from './support/backup';
-import { getButton, getTextbox, saveImport } from './support/decks';
+import { saveImport } from './support/decks';
+import { startFocus } from './support/focus';
 import { shareMessage } from './support/friend';
+import { getButton, getTextbox } from './support/locators';
 import { advanceToAppsStep, lockClips } from './support/onboarding';
 import { Player } from './support/round';
 
@@ -59,8 +61,7 @@ test("the free journey sends no request outside the app's origin @progress", asy
   });
   await test.step('complete a focus session', async () => {
     await phone.openLink('/focus');
-    await page.getByRole('button', { name: 'Start focus' }).click();
-    await expect(getButton(page, 'End early')).toBeVisible();
+    await startFocus(page);
     await phone.passTime({ minutes: 25 });
   });
   await test.step('open the report and the paywall', async () => {

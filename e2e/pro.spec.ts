@@ -1,7 +1,7 @@
 import type { LockSeed } from '@earnstile/dev/profiles/seed';
 import type { Page } from '@playwright/test';
 import { expect, test, type Phone } from './support';
-import { getButton, getTextbox, getVisibleText } from './support/decks';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 
 const TWO_LOCKS: LockSeed[] = [{ apps: ['Clips'] }, { apps: ['Murmur'] }];
 const PAUSED_NOTICE = 'Some locks are paused';

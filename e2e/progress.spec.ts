@@ -1,7 +1,8 @@
 import { emptyDay, type DayFigures } from '@earnstile/core';
 import type { Page } from '@playwright/test';
 import { expect, test, type Phone } from './support';
-import { getButton } from './support/decks';
+import { startFocus } from './support/focus';
+import { getButton } from './support/locators';
 import { Player } from './support/round';
 
 const SHORT_ROUND_LOCK = { apps: ['Clips' as const], cardsPerRound: 3 };
@@ -50,8 +51,7 @@ test.describe('progress @progress', () => {
       await playRound(phone);
       await getButton(page, 'Save minutes and leave').click();
       await phone.openLink('/focus');
-      await page.getByRole('button', { name: 'Start focus' }).click();
-      await expect(getButton(page, 'End early')).toBeVisible();
+      await startFocus(page);
       await phone.passTime({ minutes: 30 });
     });
 
@@ -196,7 +196,7 @@ test.describe('progress @progress', () => {
     phone,
   }) => {
     await phone.start({ at: '2027-01-17T12:00', locks: [SHORT_ROUND_LOCK] });
-    expect((await phone.notices()).scheduled).toEqual([]);
+    expect(await phone.getScheduledNotices()).toEqual([]);
     await playRound(phone);
     await getButton(page, 'Save minutes and leave').click();
 

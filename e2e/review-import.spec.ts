@@ -2,13 +2,11 @@ import { MAX_CARDS } from '@earnstile/formats/limits';
 import { expect, test } from './support';
 import {
   createCsvFile,
-  getButton,
-  getTextbox,
-  getVisibleText,
   importFile,
   readStoredCards,
   saveImport,
 } from './support/decks';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 
 test.describe('a CSV with one empty answer', () => {
   test.beforeEach(async ({ page, phone }) => {

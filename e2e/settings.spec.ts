@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support';
-import { getButton } from './support/decks';
+import { startFocus } from './support/focus';
+import { getButton } from './support/locators';
 import { Player } from './support/round';
 
 const DARK_INK = 'rgb(242, 243, 244)';
@@ -134,8 +135,7 @@ test.describe('settings @progress', () => {
     phone,
   }) => {
     await phone.start({ path: '/focus' });
-    await page.getByRole('button', { name: 'Start focus' }).click();
-    await expect(getButton(page, 'End early')).toBeVisible();
+    await startFocus(page);
 
     await phone.openLink('/settings');
 
@@ -149,13 +149,12 @@ test.describe('settings @progress', () => {
     page,
     phone,
   }) => {
-    const getScheduledNotices = async () => (await phone.notices()).scheduled;
     await phone.start({ generatedProfile: { dayCount: 2 }, path: '/settings' });
-    await expect.poll(getScheduledNotices).toHaveLength(1);
+    await expect.poll(phone.getScheduledNotices).toHaveLength(1);
 
     await switchOff(page, 'Notifications');
 
-    await expect.poll(getScheduledNotices).toEqual([]);
+    await expect.poll(phone.getScheduledNotices).toEqual([]);
   });
 
   test('notifications stay off when the system denies the permission', async ({

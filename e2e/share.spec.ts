@@ -4,14 +4,8 @@ import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, type Phone } from './support';
-import {
-  chooseFile,
-  getButton,
-  getVisibleText,
-  importFile,
-  readStoredCards,
-  type TestFile,
-} from './support/decks';
+import { importFile, readStoredCards } from './support/decks';
+import { chooseFiles, downloadFile, type TestFile } from './support/files';
 import {
   encodeLink,
   extractLink,
@@ -19,6 +13,7 @@ import {
   shareMessage,
   test,
 } from './support/friend';
+import { getButton, getVisibleText } from './support/locators';
 import { SIX_MODES } from './support/six-modes';
 
 const { picture: PICTURE_CARD, ...TEXT_CARDS } = SIX_MODES;
@@ -42,14 +37,11 @@ async function readCardContents(phone: Phone): Promise<CardContent[]> {
   return cards.map(({ id, deckId, ...content }) => content);
 }
 
-async function downloadFile(page: Page, option: string): Promise<TestFile> {
+async function downloadDeck(page: Page, option: string): Promise<TestFile> {
   await getButton(page, 'Share deck').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: new RegExp(`^${option}`) }).click(),
-  ]);
-  const content = await readFile(await download.path());
-  return { name: download.suggestedFilename(), content };
+  return downloadFile(
+    page.getByRole('button', { name: new RegExp(`^${option}`) })
+  );
 }
 
 async function saveReview(page: Page): Promise<void> {
@@ -80,14 +72,14 @@ test('a file carries a picture to another profile', async ({
     path: '/decks/deck-1/card/deck-1-card-1',
     decks: [{ cards: [PICTURE_CARD] }],
   });
-  await chooseFile(getButton(page, 'Choose a picture'), {
+  await chooseFiles(getButton(page, 'Choose a picture'), {
     name: 'picture.png',
     mimeType: 'image/png',
     content: await readFile(PICTURE_PATH),
   });
   await page.getByTestId('card-picture').locator('img').waitFor();
   await getButton(page, 'Save').click();
-  const file = await downloadFile(page, 'Send a file');
+  const file = await downloadDeck(page, 'Send a file');
 
   await friend.start({ path: '/create' });
   await importFile(friend.page, file);
@@ -99,7 +91,7 @@ test('a file carries a picture to another profile', async ({
 
 test('a CSV export imports back unchanged', async ({ page, phone }) => {
   await phone.start(SENDER_SEED);
-  const file = await downloadFile(page, 'Export as CSV');
+  const file = await downloadDeck(page, 'Export as CSV');
 
   await phone.start({ path: '/create' });
   await importFile(page, file);

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getVisibleText } from '../support/decks';
-import { completeStep, getHeading } from '../support/onboarding';
+import { getButton, getHeading, getVisibleText } from '../support/locators';
+import { completeStep } from '../support/onboarding';
 
 const NO_BLOCKER_MESSAGE = 'This version of Earnstile cannot block apps';
 

@@ -1,14 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
-import { chooseFile, getButton } from './decks';
+import { chooseFiles, downloadFile } from './files';
+import { getButton } from './locators';
 
 /** Clicks `trigger` and returns the bytes of the backup that it downloads. */
 export async function downloadBackup(trigger: Locator): Promise<Uint8Array> {
-  const [download] = await Promise.all([
-    trigger.page().waitForEvent('download'),
-    trigger.click(),
-  ]);
-  return new Uint8Array(await readFile(await download.path()));
+  const { content } = await downloadFile(trigger);
+  return new Uint8Array(content);
 }
 
 /** Requires the Settings tab to be open. */
@@ -20,7 +17,7 @@ export function exportBackup(page: Page): Promise<Uint8Array> {
 
 /** Requires the restore screen to be open. */
 export function chooseBackup(page: Page, content: Uint8Array): Promise<void> {
-  return chooseFile(getButton(page, 'Choose a file'), {
+  return chooseFiles(getButton(page, 'Choose a file'), {
     name: 'test.earnstile-backup',
     content,
   });

@@ -1,42 +1,13 @@
 import type { Card } from '@earnstile/core';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { chooseFiles, type TestFile } from './files';
+import { getButton, getTextbox } from './locators';
 import type { Phone } from './phone';
-
-export interface TestFile {
-  name: string;
-  content: string | Uint8Array;
-  mimeType?: string;
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getTextbox(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-/** Excludes the screens lower in the stack, which stay in the DOM. */
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
-/** Clicks `trigger` and gives `file` to the file chooser that it opens. */
-export async function chooseFile(
-  trigger: Locator,
-  { name, content, mimeType = 'application/octet-stream' }: TestFile
-): Promise<void> {
-  const [chooser] = await Promise.all([
-    trigger.page().waitForEvent('filechooser'),
-    trigger.click(),
-  ]);
-  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
-}
 
 /** Requires the Create deck screen to be open. */
 export async function importFile(page: Page, file: TestFile): Promise<void> {
   await page.getByRole('tab', { name: 'Import file' }).click();
-  await chooseFile(getButton(page, 'Choose a file'), file);
+  await chooseFiles(getButton(page, 'Choose a file'), file);
 }
 
 /** Reads the cards of every own deck back from storage. */

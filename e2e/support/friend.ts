@@ -1,6 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import { expect, Phone, test as base } from '.';
-import { getButton, getTextbox } from './decks';
+import { getButton, getTextbox } from './locators';
 
 /** Adds `friend`, a second phone in a browser context with its own storage. */
 export const test = base.extend<{ friend: Phone }>({

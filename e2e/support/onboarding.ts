@@ -1,8 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './decks';
-
-export const getHeading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
+import { getButton, getHeading } from './locators';
 
 export const STEP_TITLES = {
   idea: 'Earn your screen time',

@@ -1,7 +1,7 @@
 import type { CardContent, Duel } from '@earnstile/core';
 import type { Seed } from '@earnstile/dev/profiles/seed';
 import type { ParseKeys } from 'i18next';
-import { chooseFile } from './decks';
+import { chooseFiles } from './files';
 import type { Phone } from './phone';
 import { Player } from './round';
 import { SIX_MODES } from './six-modes';
@@ -145,7 +145,7 @@ export const SCREEN_FLOWS: Record<string, Flow> = {
       await getControl('tab', `${tab}.tab`).click();
       await onScreen(tab);
     }
-    await chooseFile(getControl('button', 'create.file.choose'), {
+    await chooseFiles(getControl('button', 'create.file.choose'), {
       name: 'Spanish.csv',
       content: 'cat,gato\ndog,\nbird,pájaro\ncat,gato',
     });

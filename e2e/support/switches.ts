@@ -28,6 +28,8 @@ export class Switches {
   readonly storedText = this.remote('storedText');
   readonly writeStored = this.remote('writeStored');
 
+  readonly getScheduledNotices = async () => (await this.notices()).scheduled;
+
   grantPro(): Promise<void> {
     return this.remote('grantPro')('monthly');
   }
