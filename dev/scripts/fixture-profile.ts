@@ -74,7 +74,7 @@ const DUEL: Duel = {
 
 function assertSaved(outcome: string): void {
   if (outcome !== 'saved') {
-    throw new Error(`A change returned "${outcome}"; expected "saved"`);
+    throw new Error(`The store returned "${outcome}"; expected "saved"`);
   }
 }
 

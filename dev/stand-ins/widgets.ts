@@ -23,8 +23,11 @@ export interface StandInWidgets extends Widgets {
 
 const EMPTY_STATE: WidgetsState = { snapshot: null, inbox: [] };
 
-export function createWidgets(keep: Keep, clock: Clock): StandInWidgets {
-  const state = keep('widgets', EMPTY_STATE);
+export function createWidgets(
+  createPersistedStore: Keep,
+  clock: Clock
+): StandInWidgets {
+  const state = createPersistedStore('widgets', EMPTY_STATE);
   return {
     state,
     answerCard(card, choiceIndex) {

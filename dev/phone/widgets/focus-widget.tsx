@@ -17,7 +17,7 @@ export function FocusWidget(): ReactNode {
   );
   if (!focus) return null;
 
-  const remaining = Math.max(remainingSeconds, 0) * SECOND;
+  const remainingMs = Math.max(remainingSeconds, 0) * SECOND;
   return (
     <div
       className="widget-focus"
@@ -26,13 +26,13 @@ export function FocusWidget(): ReactNode {
       dir={snapshot.rtl ? 'rtl' : 'ltr'}
     >
       <span>
-        <b>{remaining > 0 ? focus.title : focus.doneTitle}</b>
-        {remaining > 0 && focus.until}
+        <b>{remainingMs > 0 ? focus.title : focus.doneTitle}</b>
+        {remainingMs > 0 && focus.until}
       </span>
-      <span role="timer">{formats.countdown(remaining)}</span>
+      <span role="timer">{formats.countdown(remainingMs)}</span>
       <progress
         aria-hidden
-        value={remaining}
+        value={remainingMs}
         max={focus.endsAt - focus.startedAt}
       />
     </div>

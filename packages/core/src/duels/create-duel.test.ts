@@ -1,19 +1,20 @@
 import fc from 'fast-check';
 import { dealChoices, dealDuelCards, DUEL_CARDS, type CardContent } from '..';
-import { createCards } from './test/fixtures';
+import { createCards } from '../decks/test/deck-fixture';
 
-const anyRandom = fc
+const randomArbitrary = fc
   .infiniteStream(fc.nat(999))
   .map((values) => () => values.next().value / 1000);
 
-function dealCards(
+function dealOrThrow(
   deck: CardContent[],
   random = () => 0.5,
   fitsInLink: (cards: CardContent[]) => boolean = () => true
 ) {
-  const dealt = dealDuelCards(deck, random, fitsInLink);
-  if (typeof dealt === 'string') throw new Error(`Refused with "${dealt}"`);
-  return dealt;
+  const dealtCards = dealDuelCards(deck, random, fitsInLink);
+  if (typeof dealtCards === 'string')
+    throw new Error(`dealDuelCards returned "${dealtCards}"`);
+  return dealtCards;
 }
 
 function createDeck(count: number, fields: Partial<CardContent>) {
@@ -24,14 +25,14 @@ it('deals ten distinct cards of the deck', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 10, max: 40 }),
-      anyRandom,
+      randomArbitrary,
       (count, random) => {
         const deck = createCards(count);
-        const dealt = dealCards(deck, random);
-        expect(new Set(dealt.map(({ prompt }) => prompt)).size).toBe(
+        const dealtCards = dealOrThrow(deck, random);
+        expect(new Set(dealtCards.map(({ prompt }) => prompt)).size).toBe(
           DUEL_CARDS
         );
-        expect(deck).toEqual(expect.arrayContaining(dealt));
+        expect(deck).toEqual(expect.arrayContaining(dealtCards));
       }
     )
   );
@@ -39,10 +40,13 @@ it('deals ten distinct cards of the deck', () => {
 
 it('gives both players the same four choices for each card', () => {
   fc.assert(
-    fc.property(anyRandom, (random) => {
-      const dealt = dealCards(createDeck(30, { mode: 'choice' }), random);
-      for (const card of dealt) {
-        const displayedChoices = dealChoices(card, dealt, random);
+    fc.property(randomArbitrary, (random) => {
+      const dealtCards = dealOrThrow(
+        createDeck(30, { mode: 'choice' }),
+        random
+      );
+      for (const card of dealtCards) {
+        const displayedChoices = dealChoices(card, dealtCards, random);
         expect(displayedChoices).toHaveLength(4);
         expect(new Set(displayedChoices)).toEqual(new Set(card.choices));
       }
@@ -53,21 +57,21 @@ it('gives both players the same four choices for each card', () => {
 
 it('omits ids, clips and explanations', () => {
   const extraFields = { id: 'c', audioText: 'clip', explanation: 'because' };
-  expect(dealCards(createDeck(10, extraFields))).toEqual(createCards(10));
+  expect(dealOrThrow(createDeck(10, extraFields))).toEqual(createCards(10));
 });
 
 it('deals cards with a bundled picture', () => {
   const deck = createDeck(10, { imageUri: 'bundled:cat' });
-  expect(dealCards(deck)).toEqual(deck);
+  expect(dealOrThrow(deck)).toEqual(deck);
 });
 
 it('refuses a deck of nine cards', () => {
-  expect(() => dealCards(createCards(9))).toThrow('too-few-cards');
+  expect(() => dealOrThrow(createCards(9))).toThrow('too-few-cards');
 });
 
 it('does not count cards with a stored picture', () => {
   const deck = [...createCards(9), ...createDeck(5, { imageUri: 'cat.png' })];
-  expect(() => dealCards(deck)).toThrow('too-few-cards');
+  expect(() => dealOrThrow(deck)).toThrow('too-few-cards');
 });
 
 describe('when the random deal does not fit in a link', () => {
@@ -76,11 +80,11 @@ describe('when the random deal does not fit in a link', () => {
 
   it('deals the shortest cards', () => {
     const deck = [...longCards, ...createCards(10)];
-    expect(dealCards(deck, undefined, hasNoHints)).toEqual(createCards(10));
+    expect(dealOrThrow(deck, undefined, hasNoHints)).toEqual(createCards(10));
   });
 
   it('refuses if the shortest cards do not fit either', () => {
-    expect(() => dealCards(longCards, undefined, hasNoHints)).toThrow(
+    expect(() => dealOrThrow(longCards, undefined, hasNoHints)).toThrow(
       'cards-too-long'
     );
   });

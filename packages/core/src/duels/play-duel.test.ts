@@ -20,7 +20,7 @@ import {
 } from './test/fixtures';
 
 /** Ten correct answers, each preceded by up to two misses. */
-const anyFinishedResults = fc
+const finishedResultsArbitrary = fc
   .array(fc.nat(2), { minLength: DUEL_CARDS, maxLength: DUEL_CARDS })
   .map((missCounts) =>
     missCounts.flatMap((count) => [...Array<boolean>(count).fill(false), true])
@@ -77,7 +77,7 @@ describe('answerDuelCard', () => {
 
   it('adds 3 s for each miss', () => {
     fc.assert(
-      fc.property(anyFinishedResults, (results) => {
+      fc.property(finishedResultsArbitrary, (results) => {
         const missCount = results.length - DUEL_CARDS;
         expect(playDuel(OWN_DUEL, results, 700).ownerTimeMs).toBe(
           results.length * 700 + missCount * 3000
@@ -88,7 +88,7 @@ describe('answerDuelCard', () => {
 
   it('has each card answered correctly once by the end', () => {
     fc.assert(
-      fc.property(anyFinishedResults, (results) => {
+      fc.property(finishedResultsArbitrary, (results) => {
         const queue = getDuelQueue(playDuel(OWN_DUEL, results));
         const correctCards = queue.filter((_, index) => results[index]);
         expect(queue).toHaveLength(results.length);
@@ -99,7 +99,7 @@ describe('answerDuelCard', () => {
 
   it('sets no time before the last correct answer', () => {
     fc.assert(
-      fc.property(anyFinishedResults, (results) => {
+      fc.property(finishedResultsArbitrary, (results) => {
         const duel = playDuel(OWN_DUEL, results.slice(0, -1));
         expect(getDuelScore(duel)).toBeNull();
       })

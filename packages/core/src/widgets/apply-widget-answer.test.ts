@@ -91,30 +91,30 @@ describe('applyWidgetAnswer', () => {
   });
 
   it('counts each first answer once under any order of taps, saves and publishes', () => {
-    const steps = fc.array(
+    const sequenceArbitrary = fc.array(
       fc.tuple(fc.constantFrom('tap', 'apply', 'publish', 'wait'), fc.nat(2)),
       { minLength: 20, maxLength: 80 }
     );
     fc.assert(
-      fc.property(steps, (sequence) => {
+      fc.property(sequenceArbitrary, (sequence) => {
         const table = new Table();
         const firstResults = new Map<string, boolean>();
         let cards: HourlyCard[] = dealFromCards();
         let inbox: readonly WidgetAnswer[] = [];
 
-        for (const [step, amount] of sequence) {
+        for (const [step, operand] of sequence) {
           const { profile } = table;
           const card = cards.find(({ at }) => at === profile.clock.at);
-          if (step === 'wait') table.setTime(profile.clock.at + amount * HOUR);
+          if (step === 'wait') table.setTime(profile.clock.at + operand * HOUR);
           // Applying only a prefix of the inbox models a kill between two saves.
           if (step === 'apply')
             inbox
-              .slice(0, amount)
+              .slice(0, operand)
               .forEach((answer) => applyAnswer(table, answer));
           if (step === 'tap' && card) {
             if (!firstResults.has(card.key))
-              firstResults.set(card.key, amount === card.answerIndex);
-            inbox = addAnswer(inbox, card, amount, profile.clock.at);
+              firstResults.set(card.key, operand === card.answerIndex);
+            inbox = addAnswer(inbox, card, operand, profile.clock.at);
           }
           if (step === 'publish') {
             cards = dealFromCards(table.cards, { profile });

@@ -7,7 +7,7 @@ import { progressByDeck } from '../rounds/reviews';
 type Library = Pick<Collections, 'decks' | 'locks' | 'tallies'>;
 
 /**
- * The one deck that the card of the hour draws on, chosen without loading any
+ * The one deck from which hourly cards are dealt, chosen without loading any
  * cards: the most cards due, else a coming exam, a lock's deck, the newest own
  * deck, or Essentials.
  */

@@ -28,7 +28,7 @@ export interface HourlyDeal {
   /** In order of preference: each pile fills the shortfall of those before. */
   piles: readonly DeckPile[];
   sourceId: string;
-  /** The card on display, and the stored card behind it unless deleted. */
+  /** The card on display, and its stored card, which is undefined if deleted. */
   current?: { published: HourlyCard; stored: Card | undefined };
   getDeckTitle(deckId: string): string;
   /** The choices of a true/false card, in the interface language. */
@@ -69,14 +69,14 @@ function getAnswerText(card: Card, { truthLabels }: HourlyDeal): string {
 
 /**
  * A bounded sample of `deck` to draw wrong choices from. It includes every card
- * that shares a prompt with `hand`, so that `dealChoices` can exclude its answer.
+ * that shares a prompt with `dealtCards`, so that `dealChoices` can exclude its answer.
  */
 function sampleChoicePool(
   deck: readonly Card[],
-  hand: readonly Card[]
+  dealtCards: readonly Card[]
 ): Card[] {
   const stride = Math.ceil(deck.length / CHOICE_POOL_SIZE);
-  const prompts = new Set(hand.map(({ prompt }) => foldText(prompt)));
+  const prompts = new Set(dealtCards.map(({ prompt }) => foldText(prompt)));
   return deck.filter(
     ({ prompt }, index) => index % stride === 0 || prompts.has(foldText(prompt))
   );
@@ -96,13 +96,13 @@ function pickChoices(
 }
 
 function dealQuestions(pile: DeckPile, deal: HourlyDeal): Question[] {
-  const hand = dealCards(
+  const dealtCards = dealCards(
     [{ ...pile, cards: pile.cards.filter(fitsWidget) }],
     HOURLY_CARD_COUNT,
     deal.profile
   );
-  const pool = sampleChoicePool(pile.cards, hand);
-  return hand
+  const pool = sampleChoicePool(pile.cards, dealtCards);
+  return dealtCards
     .map((card) => {
       const choices = pickChoices(card, pool, deal);
       return {

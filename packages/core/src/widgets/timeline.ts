@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '../time/calendar';
 import type { HourlyCard } from './widget-snapshot';
 
 /**
- * The start of the local hour. Unlike date-fns' `startOfHour`, it tells apart
+ * The start of the local hour. Unlike date-fns' `startOfHour`, it distinguishes
  * the two hours that share a wall-clock time when daylight saving ends.
  */
 export function getHourStart(at: Instant): Instant {

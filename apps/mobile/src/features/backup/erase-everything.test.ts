@@ -15,7 +15,7 @@ async function createDevice() {
   return { services, store: await openStore(services) };
 }
 
-test('no key, picture or cached copy keeps anything', async () => {
+test('removes the data from every key, picture and cached copy', async () => {
   const { store, services } = await createDevice();
   const storedText = () => [...services.keyValue.data.values()].join();
   const personal = /french|la gare|social|example\.com/i;
@@ -42,7 +42,7 @@ test('during focus nothing is deleted', async () => {
   expect(await services.pictures.names()).toEqual([PICTURE_NAME]);
 });
 
-test('pictures that cannot be removed are reported, and the rest goes', async () => {
+test('pictures that cannot be removed are reported, and other data is deleted', async () => {
   const { store, services } = await createDevice();
   services.pictures.remove = () => Promise.reject(new Error('In use.'));
   expect(await eraseEverything(store)).toBe('files-left');

@@ -120,7 +120,7 @@ test('interrupted at any write, it leaves the old data or the new, and can be re
   expect(outcomes.join()).toMatch(/^(failed,){10,}(saved,?){3,}$/);
 });
 
-test('a full disk is reported, and the pictures written so far go again', async () => {
+test('a full disk is reported, and the pictures already written are removed', async () => {
   const source = await openFixtureStore();
   const services = testServices();
   const store = await openStore(services);
@@ -130,7 +130,13 @@ test('a full disk is reported, and the pictures written so far go again', async 
   expect(await services.pictures.names()).toEqual([]);
 });
 
-test('during focus, exporting works and restoring does not', async () => {
+test('an export succeeds during focus', async () => {
+  const store = await openFixtureStore();
+  await beginFocus(store);
+  expect(await exportBackup(store, { withPictures: true })).toBe('shared');
+});
+
+test('a restore is refused during focus', async () => {
   const source = await openFixtureStore();
   await beginFocus(source);
   const { store, services } = await createTargetDevice(source);
@@ -141,7 +147,7 @@ test('during focus, exporting works and restoring does not', async () => {
   expect(await services.pictures.names()).toHaveLength(2);
 });
 
-test('a backup without pictures keeps those that its cards find here', async () => {
+test('a backup without pictures keeps the stored pictures that its cards reference', async () => {
   const store = await openFixtureStore();
   const backup = await createBackup(store, false);
   expect(backup.pictures.size).toBe(0);

@@ -11,9 +11,9 @@ import { createWidgetStrings } from './widget-strings';
 const RECENT_DAY_COUNT = 14;
 
 interface WidgetSync {
-  /** Saves the answers that wait in the inbox. */
+  /** Saves the inbox's pending answers. */
   applyAnswers(): Promise<void>;
-  /** Saves waiting answers, then publishes the snapshot if it has changed. */
+  /** Saves pending answers, then publishes the snapshot if it has changed. */
   publishSnapshot(): Promise<void>;
 }
 

@@ -5,21 +5,13 @@ import {
   DUEL_CARDS,
   newProfile,
   startDuel,
-  type CardContent,
   type Change,
   type Duel,
   type DuelContext,
 } from '../..';
+import { createCards } from '../../decks/test/deck-fixture';
 
 export const START_AT = new Date('2027-01-13T12:00').getTime();
-
-export function createCards(count: number): CardContent[] {
-  return Array.from({ length: count }, (_, index) => ({
-    mode: 'typed',
-    prompt: `prompt ${index}`,
-    answer: `answer ${index}`,
-  }));
-}
 
 const CONTENT = {
   id: 'duel-1',
