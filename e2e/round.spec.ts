@@ -217,3 +217,32 @@ test('the wallet shows its ledger, the running ticket and the book of stubs', as
     /Stub 0001.*Clean round · Essentials\+5/
   );
 });
+
+test('with reduced motion the stub shows its total without counting', async ({
+  page,
+  phone,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await phone.start({ path, decks: [{ cards: 3 }] });
+  const firstStubText = page.waitForFunction(
+    () => document.querySelector('[data-testid=stub-minutes]')?.textContent,
+    undefined,
+    { timeout: 0 }
+  );
+
+  await new Player(page).finishRound();
+
+  expect(await (await firstStubText).jsonValue()).toBe('+5');
+});
+
+test('a choice card with no wrong option is typed', async ({ page, phone }) => {
+  const choiceCard = { ...SIX_MODES.choice, choices: undefined };
+  await phone.start({
+    path,
+    decks: [{ cards: [choiceCard, SIX_MODES.truefalse, SIX_MODES.match] }],
+  });
+
+  await expect(
+    page.getByRole('textbox', { name: choiceCard.prompt })
+  ).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { newProfile, type CardContent, type Target } from '@earnstile/core';
 import { TestClock } from '@earnstile/mobile/test/test-services';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { SIX_MODES } from '../../e2e/support/six-modes';
 import { seedSnapshot } from '../profiles/seed';
 import { APP_IDS } from '../stand-ins/app-ids';
@@ -70,3 +71,29 @@ test('spending a ticket opens the locked app', async () => {
 
   expect(await harness.isTargetVisible(LOCKED_APP)).toBe(true);
 });
+
+if (Platform.OS === 'android') {
+  const pressBack = async () => {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await advanceTimers();
+  };
+
+  test('Back at the pause counts as a walk-away', async () => {
+    const harness = await openLockedApp();
+    await pressBack();
+    await act(() => harness.openTarget(LOCKED_APP));
+
+    expect(
+      screen.getByText('You have walked away once today.')
+    ).toBeOnTheScreen();
+  });
+
+  test('Back in a round returns to the ticket', async () => {
+    await openLockedApp();
+    await pressButton('Continue');
+    await pressButton('Answer round');
+    await pressBack();
+
+    expect(screen.getByText('Resume round')).toBeOnTheScreen();
+  });
+}

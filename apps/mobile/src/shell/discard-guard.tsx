@@ -7,7 +7,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** While `unsaved`, asks before this screen is left by any kind of Back. */
+/** While `unsaved`, asks before leaving. The router cannot intercept a browser's Back. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

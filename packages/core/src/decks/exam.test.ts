@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { newProfile } from '../model/profile';
 import { plusDays } from '../time/calendar';
-import { examPace, nearestExam, withExamDate } from './exam';
+import { examPace, findNearestExam, withExamDate } from './exam';
 
 const TODAY = '2027-01-07';
 
@@ -56,18 +56,22 @@ describe('withExamDate', () => {
   });
 });
 
-describe('nearestExam', () => {
+describe('findNearestExam', () => {
   const examDates = { last: '2027-06-01', first: '2027-01-01', second: TODAY };
 
   test('returns the earliest exam from today on', () => {
-    expect(nearestExam(examDates, TODAY)?.deckId).toBe('second');
+    expect(findNearestExam(examDates, TODAY)?.deckId).toBe('second');
   });
 
   test('returns the latest exam when all have passed', () => {
-    expect(nearestExam(examDates, '2028-01-01')?.deckId).toBe('last');
+    expect(findNearestExam(examDates, '2027-06-08')?.deckId).toBe('last');
+  });
+
+  test('ignores an exam that passed over a week ago', () => {
+    expect(findNearestExam(examDates, '2027-06-09')).toBeUndefined();
   });
 
   test('returns undefined when no deck has an exam', () => {
-    expect(nearestExam({}, TODAY)).toBeUndefined();
+    expect(findNearestExam({}, TODAY)).toBeUndefined();
   });
 });

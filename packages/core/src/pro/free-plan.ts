@@ -1,3 +1,4 @@
+import type { Deck } from '../model/deck';
 import type { Profile } from '../model/profile';
 
 /** Everything that is free up to a limit. */
@@ -44,4 +45,13 @@ export function allows(
 ): boolean {
   const limits: Partial<Record<ProFeature, number>> = FREE_LIMITS;
   return isPro(holder) || amount <= (limits[feature] ?? 0);
+}
+
+/** Starting a themed deck needs Pro. A started one stays open after a lapse. */
+export function allowsDeck(
+  holder: Holder,
+  { source }: Pick<Deck, 'source'>,
+  isStarted: boolean
+): boolean {
+  return source !== 'pro_pack' || isStarted || allows(holder, 'themedDecks');
 }

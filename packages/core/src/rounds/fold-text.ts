@@ -1,5 +1,5 @@
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u2060\u2066-\u2069\uFEFF]/g;
-const SINGLE_QUOTES = /[‘’‚‛ʼ]/g;
+const SINGLE_QUOTES = /[‘’‚‛ʼ´]/g;
 const DOUBLE_QUOTES = /[“”„‟]/g;
 
 /** Compatibility folding would turn 10² into 102 and 1½ into 11/2. */
@@ -21,12 +21,13 @@ function trimSentence(text: string): string {
 export function foldText(text: string): string {
   const plain = text
     .replace(INVISIBLE, '')
+    // Before NFKC, which decomposes ´ into a space and an accent.
+    .replace(SINGLE_QUOTES, "'")
     .replace(DIGIT_BEFORE_FRACTION, '$1 $2')
     .replace(OUTSIDE_RAISED_DIGITS, (run) => run.normalize('NFKC'))
     .replace(/İ/g, 'i')
     .toLowerCase()
     .replace(/ς/g, 'σ')
-    .replace(SINGLE_QUOTES, "'")
     .replace(DOUBLE_QUOTES, '"')
     .replace(/[−‐–]/g, '-')
     .replace(/⁄/g, '/')

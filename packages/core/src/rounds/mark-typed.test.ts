@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { foldText, markTyped, showDifference } from '..';
+import { foldText, markTyped, markTypedCard, showDifference } from '..';
 
 it.each([
   ['Paris', 'pARIS'],
@@ -8,6 +8,7 @@ it.each([
   ['カメラ', 'ｶﾒﾗ'],
   ['la ventana', '  la \u00A0 ventana '],
   ['l’eau', "l'eau"],
+  ['Je m´appelle', "Je m'appelle"],
   ['say “hi”', 'say "hi"'],
   ['¿Qué tal?', 'qué tal'],
   ['hello', 'Hello!'],
@@ -120,5 +121,23 @@ describe('showDifference', () => {
     expect(showDifference('la ventana', typed)).toEqual([
       { text: 'la ventana', differs: false },
     ]);
+  });
+});
+
+it('accepts a ligature typed as two letters, and shows the spelling', () => {
+  expect(markTyped('cœur', 'coeur')).toEqual({ right: true, spelling: 'cœur' });
+});
+
+describe('markTypedCard', () => {
+  const card = { mode: 'typed', prompt: 'big', answer: 'grande' } as const;
+
+  it('accepts the answer of a card with the same prompt', () => {
+    const deck = [card, { ...card, answer: 'gran' }];
+    expect(markTypedCard(card, 'gran', deck).right).toBe(true);
+  });
+
+  it('rejects that answer when a hint tells the cards apart', () => {
+    const deck = [card, { ...card, answer: 'gran', hint: 'before a noun' }];
+    expect(markTypedCard(card, 'gran', deck).right).toBe(false);
   });
 });

@@ -1,3 +1,4 @@
+import type { CardContent } from '../model/card';
 import { acceptedForms, alternativesOf } from './accepted-forms';
 import { foldText } from './fold-text';
 
@@ -17,6 +18,8 @@ const PLAIN_LETTERS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ß: 'ss',
+  œ: 'oe',
+  æ: 'ae',
 };
 
 /** Arabic, Persian, Devanagari, Bengali and Thai keyboards type their own digits. */
@@ -78,4 +81,24 @@ export function markTyped(
   return spelling && !deckAnswers.some(isGiven)
     ? { right: true, spelling }
     : { right: false };
+}
+
+/** Marks `typed` against `card` and any card of `deck` that looks identical. */
+export function markTypedCard(
+  card: CardContent,
+  typed: string,
+  deck: readonly CardContent[]
+): Mark {
+  const deckAnswers = deck.map(({ answer }) => answer);
+  const identicalCards = deck.filter(
+    ({ mode, prompt, hint, imageUri }) =>
+      mode === card.mode &&
+      prompt === card.prompt &&
+      hint === card.hint &&
+      imageUri === card.imageUri
+  );
+  const marks = [...new Set([card, ...identicalCards])].map(({ answer }) =>
+    markTyped(answer, typed, deckAnswers)
+  );
+  return marks.find((mark) => mark.right) ?? { right: false };
 }

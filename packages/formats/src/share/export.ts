@@ -23,7 +23,7 @@ export interface WrittenFile {
 export type DeckFileRefusal = 'empty' | 'too-many-cards' | 'too-big';
 
 const MAX_NAME_LENGTH = 60;
-const UNSAFE_IN_NAMES = /[\s\0-\x1F\\/:*?"<>|#%.\u202A-\u202E]+/g;
+const UNSAFE_IN_NAMES = /[\s\0-\x1F\\/:*?"<>|#%.[\]\u202A-\u202E]+/g;
 
 function fileName(title: string, extension: string): string {
   const words = title.replace(UNSAFE_IN_NAMES, ' ').trim();

@@ -1,4 +1,4 @@
-import { daysBetween, nearestExam } from '@earnstile/core';
+import { daysBetween, findNearestExam } from '@earnstile/core';
 import { Box, card, Press, ProgressBar, Text } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { PaceBadge } from './pace-badge';
 export function ExamCard(): ReactNode {
   const { t } = useTranslation();
   const today = useApp((state) => state.profile.clock.date);
-  const exam = nearestExam(
+  const exam = findNearestExam(
     useApp((state) => state.profile.examDates),
     today
   );

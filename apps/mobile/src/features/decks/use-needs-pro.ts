@@ -1,9 +1,10 @@
-import { allows, type Deck } from '@earnstile/core';
+import { allowsDeck, type Deck } from '@earnstile/core';
 import { useApp } from '../../store';
+import { useDeckProgress } from '../library/use-library';
 
-/** Whether studying this deck would open the paywall. */
-export function useNeedsPro({ source }: Deck): boolean {
-  return useApp(
-    ({ profile }) => source === 'pro_pack' && !allows(profile, 'themedDecks')
-  );
+/** Whether studying `deck` would open the paywall. */
+export function useNeedsPro(deck: Deck): boolean {
+  const getProgress = useDeckProgress();
+  const isStarted = getProgress(deck.id).seen > 0;
+  return useApp(({ profile }) => !allowsDeck(profile, deck, isStarted));
 }

@@ -8,6 +8,7 @@ import { useFormats } from '../../shell/locale';
 import { TabScreen } from '../../shell/tab-screen';
 import { useApp } from '../../store';
 import { ExamCard } from '../decks/exam-card';
+import { PausedNotice } from '../locks/paused-notice';
 import { PermissionBanner } from '../permission/permission-banner';
 import { WalletTicket } from '../wallet/wallet-ticket';
 import { ActiveLocks } from './active-locks';
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactNode {
       </Press>
       <Shortcuts />
       <PermissionBanner />
+      <PausedNotice />
       <UpNext />
       <ExamCard />
       <ActiveLocks />

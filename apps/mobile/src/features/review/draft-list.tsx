@@ -85,7 +85,7 @@ export function DraftList({
               />
             )}
           </Box>
-          {buttons}
+          <Box tw="flex-row gap-2">{buttons}</Box>
         </Box>
       )}
       {filter !== 'all' && (

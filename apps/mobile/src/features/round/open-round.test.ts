@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, ofDeck, type Card } from '@earnstile/core';
 import fc from 'fast-check';
 import { Learner } from '../../../test/learner';
-import { saveAnswer } from './open-round';
+import { openRound, saveAnswer } from './open-round';
 
 const OWN: Card[] = ['a', 'b'].map((id) => ({
   id,
@@ -159,4 +159,41 @@ it('keeps the wallet equal to its ledger, with one bonus for each clean round', 
     { numRuns: 60 }
   );
   expect(bonuses).toBeGreaterThan(50);
+});
+
+it('resumes a round after the interface language changes', async () => {
+  const { store } = await Learner.withLock();
+  const source = { owner: 'study', deckIds: ['essentials'], size: 20 };
+  const englishRound = await openRound(store, source, 'en');
+
+  const germanRound = await openRound(store, source, 'de');
+
+  expect(germanRound!.round).toEqual(englishRound!.round);
+});
+
+describe('a themed deck without Pro', () => {
+  const source = { owner: 'study', deckIds: ['theme-space'] };
+
+  function setPro({ store }: Learner, pro: boolean) {
+    return store.change(({ profile }) => ({
+      profile: { ...profile, entitlement: { pro, token: '' } },
+    }));
+  }
+
+  it('is replaced by Essentials if it was never started', async () => {
+    const { store } = await Learner.withLock();
+    const dealtRound = await openRound(store, source, 'en');
+    expect([...dealtRound!.decks.keys()]).toEqual(['essentials']);
+  });
+
+  it('is still dealt if it was started before the lapse', async () => {
+    const learner = await Learner.withLock();
+    await setPro(learner, true);
+    await learner.answer(true, source.deckIds);
+    await setPro(learner, false);
+
+    const dealtRound = await openRound(learner.store, source, 'en');
+
+    expect([...dealtRound!.decks.keys()]).toEqual(['theme-space']);
+  });
 });

@@ -1,6 +1,6 @@
 import {
   advanceRound,
-  allows,
+  allowsDeck,
   answerCard,
   dealCards,
   ESSENTIALS_ID,
@@ -48,10 +48,11 @@ export function cardOf(
 export function mayStudy(
   profile: Profile,
   deckId: string,
-  language: string
+  language: string,
+  isStarted: boolean
 ): boolean {
-  const source = bundledDecks(language).find(({ id }) => id === deckId)?.source;
-  return source !== 'pro_pack' || allows(profile, 'themedDecks');
+  const bundledDeck = bundledDecks(language).find(({ id }) => id === deckId);
+  return !bundledDeck || allowsDeck(profile, bundledDeck, isStarted);
 }
 
 /** An unreadable deck has been reported, and must not keep the gate shut. */
@@ -78,7 +79,7 @@ export function loadPiles(
   );
 }
 
-async function withCards(
+async function loadRoundCards(
   store: Store,
   round: Round,
   language: string
@@ -94,32 +95,54 @@ async function withCards(
   };
 }
 
-async function dealHand(
+async function dealRoundCards(
   store: Store,
   source: RoundSource,
   language: string
 ): Promise<Card[]> {
   const { profile } = store.settled();
   const { cardIds } = source;
-  const deckIds = source.deckIds.filter((id) =>
-    mayStudy(profile, id, language)
-  );
-  const piles = (await loadPiles(store, deckIds, language)).map((pile) =>
-    cardIds
-      ? { ...pile, cards: pile.cards.filter(({ id }) => cardIds.includes(id)) }
-      : pile
-  );
+  const piles = (await loadPiles(store, source.deckIds, language))
+    .filter(({ deckId, reviews }) =>
+      mayStudy(profile, deckId, language, reviews.length > 0)
+    )
+    .map((pile) =>
+      cardIds
+        ? {
+            ...pile,
+            cards: pile.cards.filter(({ id }) => cardIds.includes(id)),
+          }
+        : pile
+    );
   const size =
     source.size ??
     studySize(piles.reduce((sum, { cards }) => sum + cards.length, 0));
-  const hand = dealCards(piles, size, profile);
-  if (hand.length === size) return hand;
+  const dealtCards = dealCards(piles, size, profile);
+  if (dealtCards.length === size) return dealtCards;
   return fillHand(
-    hand,
+    dealtCards,
     await loadPile(store, ESSENTIALS_ID, language),
     size,
     profile
   );
+}
+
+/**
+ * Returns null if a remaining card was deleted. Falls back to English, which has
+ * every Essentials card, so that changing `language` does not restart the round.
+ */
+async function resumeRound(
+  store: Store,
+  round: Round,
+  language: string
+): Promise<OpenRound | null> {
+  const remainingCards = round.cardQueue.slice(round.results.length);
+  for (const cardLanguage of [language, 'en']) {
+    const loadedRound = await loadRoundCards(store, round, cardLanguage);
+    if (remainingCards.every((ref) => cardOf(loadedRound, ref)))
+      return loadedRound;
+  }
+  return null;
 }
 
 /** Resumes the source's round or deals a new one. Null if that was not saved. */
@@ -129,25 +152,23 @@ export async function openRound(
   language: string
 ): Promise<OpenRound | null> {
   const { owner } = source;
-  const left = roundOf(store.settled().profile, owner);
-  if (left) {
-    const resumed = await withCards(store, left, language);
-    const toCome = left.cardQueue.slice(left.results.length);
-    if (toCome.every((ref) => cardOf(resumed, ref))) return resumed;
-  }
+  const savedRound = roundOf(store.settled().profile, owner);
+  const resumedRound =
+    savedRound && (await resumeRound(store, savedRound, language));
+  if (resumedRound) return resumedRound;
 
-  const cards = await dealHand(store, source, language);
+  const cards = await dealRoundCards(store, source, language);
   if (cards.length === 0) return null;
   const outcome = await store.change(({ profile }) => {
     const present = roundOf(profile, owner);
-    const startedMeanwhile = present && present.id !== left?.id;
+    const startedMeanwhile = present && present.id !== savedRound?.id;
     return startedMeanwhile
       ? null
       : startRound(profile, { id: store.newId(), owner, cards });
   });
   const round = roundOf(store.state.getState().profile, owner);
   return round && outcome !== 'failed'
-    ? withCards(store, round, language)
+    ? loadRoundCards(store, round, language)
     : null;
 }
 

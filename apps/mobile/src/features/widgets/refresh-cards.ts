@@ -39,7 +39,12 @@ export async function refreshCards(
   const { decks, locks } = store.state.getState();
   const { profile } = store.settled();
   const deckId = chooseWidgetDeck(profile, { decks, locks, tallies }, (id) =>
-    mayStudy(profile, id, language)
+    mayStudy(
+      profile,
+      id,
+      language,
+      tallies.some((tally) => tally.deckId === id)
+    )
   );
   const now = profile.clock.at;
   const sourceId = [deckId, language, new Date(now).getTimezoneOffset()].join();

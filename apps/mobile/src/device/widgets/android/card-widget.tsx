@@ -9,7 +9,7 @@ import { radii } from '@earnstile/ui/tokens';
 import type { JSX } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 import { z } from 'zod';
-import { dotted } from '../../../shell/locale';
+import { joinWithDots } from '../../../shell/locale';
 import {
   FULL_SIZE,
   Icon,
@@ -84,7 +84,7 @@ function CardStub({
   return (
     <FlexWidget
       clickAction="OPEN_APP"
-      accessibilityLabel={dotted(verdict, answerText)}
+      accessibilityLabel={joinWithDots(verdict, answerText)}
       style={{ ...CENTERED, flexGap: 6 }}
     >
       <Icon svg={drawIcon(answer.right ? 'check' : 'cross', color)} size={32} />
@@ -123,7 +123,7 @@ export function CardWidget(props: CardWidgetProps): JSX.Element {
       <Row rtl={rtl} style={FULL_SIZE}>
         <FlexWidget
           clickAction="OPEN_APP"
-          accessibilityLabel={dotted(labels.title, prompt, footer)}
+          accessibilityLabel={joinWithDots(labels.title, prompt, footer)}
           style={{
             width: width - stubWidth,
             height: 'match_parent',

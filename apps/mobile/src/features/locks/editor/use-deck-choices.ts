@@ -1,11 +1,12 @@
-import { allows, type Deck } from '@earnstile/core';
+import { allowsDeck, type Deck } from '@earnstile/core';
 import { useApp } from '../../../store';
-import { useLibrary } from '../../library/use-library';
+import { useDeckProgress, useLibrary } from '../../library/use-library';
 
 export function useDeckChoices(): (Deck & { needsPro: boolean })[] {
-  const themed = useApp(({ profile }) => allows(profile, 'themedDecks'));
+  const profile = useApp((state) => state.profile);
+  const getProgress = useDeckProgress();
   return useLibrary().map((deck) => ({
     ...deck,
-    needsPro: deck.source === 'pro_pack' && !themed,
+    needsPro: !allowsDeck(profile, deck, getProgress(deck.id).seen > 0),
   }));
 }

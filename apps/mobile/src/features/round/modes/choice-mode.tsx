@@ -7,8 +7,11 @@ import { CardFace } from './card-face';
 import { ChoiceOption } from './choice-option';
 import type { ModeProps } from './mode';
 import { numberKeys } from './number-keys';
+import { TypedMode } from './typed-mode';
 
 const COMPACT_OPTION_LENGTH = 70;
+/** A card with no wrong option is typed instead, up to this answer length. */
+const MAX_TYPED_FALLBACK_LENGTH = 30;
 
 /** Multiple choice, with or without a picture. */
 export function ChoiceMode({
@@ -27,6 +30,9 @@ export function ChoiceMode({
     [onAnswer, card.answer]
   );
 
+  if (options.length === 1 && card.answer.length <= MAX_TYPED_FALLBACK_LENGTH) {
+    return <TypedMode {...faceProps} deck={deck} onAnswer={onAnswer} />;
+  }
   return (
     <Box tw="grow gap-2.5" {...numberKeys(options, selectOption)}>
       <CardFace {...faceProps} />

@@ -5,6 +5,10 @@ import { useFormats } from '../../../shell/locale';
 import { answerTile, type TileState } from './answer-tile';
 import { VerdictIcon } from './verdict-icon';
 
+/** A longer option is truncated, so that it cannot fill the screen. */
+const MAX_UNTRUNCATED_LENGTH = 400;
+const TRUNCATED_LINE_COUNT = 6;
+
 const markerVariants = cva(
   'min-h-7 min-w-7 items-center justify-center rounded-sm',
   {
@@ -46,7 +50,15 @@ export const ChoiceOption = memo(function ChoiceOption({
           <VerdictIcon right={state === 'right'} />
         )}
       </Box>
-      <Text variant={compact ? 'detail' : 'strong'} tw="flex-1">
+      <Text
+        variant={compact ? 'detail' : 'strong'}
+        numberOfLines={
+          text.length > MAX_UNTRUNCATED_LENGTH
+            ? TRUNCATED_LINE_COUNT
+            : undefined
+        }
+        tw="flex-1"
+      >
         {text}
       </Text>
     </Press>

@@ -1,4 +1,4 @@
-import { markTyped } from '@earnstile/core';
+import { markTypedCard } from '@earnstile/core';
 import { Box, Button, Text, TextField, useAnnouncement } from '@earnstile/ui';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,14 +27,10 @@ export function TypedMode({ deck, onAnswer, ...face }: ModeProps): ReactNode {
     else if (!tone) input.current?.focus();
   }, [tone]);
 
-  const check = (): void => {
+  const submitAnswer = (): void => {
     if (blank) return;
     onAnswer({
-      ...markTyped(
-        card.answer,
-        typed,
-        deck.map(({ answer }) => answer)
-      ),
+      ...markTypedCard(card, typed, deck),
       typed,
     });
   };
@@ -72,7 +68,7 @@ export function TypedMode({ deck, onAnswer, ...face }: ModeProps): ReactNode {
           submitBehavior="submit"
           blurOnSubmit={false}
           onChangeText={(text) => !verdict && setTyped(text)}
-          onSubmitEditing={check}
+          onSubmitEditing={submitAnswer}
         />
         {!!spellingNote && (
           <Text role="alert" variant="label" color="right">
@@ -92,7 +88,7 @@ export function TypedMode({ deck, onAnswer, ...face }: ModeProps): ReactNode {
             tw="min-w-32 max-w-full grow-3"
             label={t('round.check')}
             disabled={blank}
-            onPress={check}
+            onPress={submitAnswer}
           />
         </Box>
       )}

@@ -1,5 +1,5 @@
 import { accuracyOf, type Period } from '@earnstile/core';
-import { Box, Card, Text } from '@earnstile/ui';
+import { Box, Card, Text, textScale } from '@earnstile/ui';
 import { Ring } from '@earnstile/ui/ring';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function AccuracyCard({ period }: { period: Period }): ReactNode {
       </Text>
       <Box accessible testID="stats-accuracy" tw="flex-row items-center gap-4">
         <Ring size={72} thickness={8} share={accuracy} color="progress">
-          <Text variant="strong" maxFontSizeMultiplier={1}>
+          <Text variant={textScale() > 1 ? 'caption' : 'strong'}>
             {formats.percent(accuracy)}
           </Text>
         </Ring>
