@@ -42,8 +42,8 @@ async function captureTabs(phone: Phone): Promise<void> {
 
 async function captureAll(page: Page): Promise<void> {
   const phone = new Phone(page);
-  await captureGate(phone);
   await captureTabs(phone);
+  await captureGate(phone);
 }
 
 void runWithServer(DEV_EXPORT_DIRECTORY, (baseUrl) =>
