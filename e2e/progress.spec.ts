@@ -200,6 +200,7 @@ test.describe('progress @progress', () => {
     await playRound(phone);
     await getButton(page, 'Save minutes and leave').click();
 
+    await phone.closeEarnstile();
     await phone.passTime({ hours: 21 });
 
     await expect

@@ -40,7 +40,7 @@ export * from './hooks/use-announcement';
 export * from './hooks/use-delay-elapsed';
 export * from './hooks/use-is-short-window';
 export * from './hooks/use-scroll-overflow';
-export { loadFonts, type Script } from './theme/fonts';
+export { loadFonts } from './theme/fonts';
 export { textScale } from './theme/platform-type';
 export * from './theme/theme';
 export { typeStyle, type TextVariant } from './theme/type-scale';

@@ -19,7 +19,7 @@ interface PhotoRequest {
   keepPng?: boolean;
 }
 
-export interface Photo {
+interface Photo {
   bytes: Uint8Array;
   format: 'jpeg' | 'png';
 }

@@ -57,6 +57,8 @@ export function Earnstile({ services, routes }: EarnstileProps): ReactNode {
           services.clock.subscribe(() => void store.tick()),
           linkBlocker(store),
         ];
+        // Saves what happened while the app was closed, such as a day ending.
+        void store.tick();
         setOpened(store);
       },
       (error: unknown) => setOpened(UnreadableData.from(error))

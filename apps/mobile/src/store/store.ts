@@ -14,6 +14,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services';
 import type { AppState, Outcome, Read, Rule, RuleContext } from './app-state';
 import { Repository } from './storage/repository';
+import { createTaskQueue } from './task-queue';
 
 /** The journal is folded at the first length between rounds, at the second anyway. */
 const FOLD_WHEN_IDLE = 30;
@@ -24,15 +25,15 @@ export class Store {
   readonly state: StoreApi<AppState>;
 
   private readonly repository: Repository;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createTaskQueue();
   /** The saved profile, with the clock as last seen. */
   private profile: Profile;
 
   /** Rejects if the stored data cannot be read, having written nothing. */
   static async open(services: Services, newId: () => string): Promise<Store> {
     const store = new Store(services, newId);
-    await store.inTurn(() => store.catchUp());
-    void store.inTurn(() => store.repository.sweep());
+    await store.runExclusively(() => store.catchUp());
+    void store.runExclusively(() => store.repository.sweep());
     return store;
   }
 
@@ -58,7 +59,7 @@ export class Store {
   change<Refusal extends string = never>(
     rule: Rule<Refusal>
   ): Promise<Outcome<NoInfer<Refusal>>> {
-    return this.inTurn(async (): Promise<Outcome<Refusal>> => {
+    return this.runExclusively(async (): Promise<Outcome<Refusal>> => {
       const settled = this.settled();
       const { locks, decks } = this.state.getState();
       const read: Read = (name) => this.repository.read(name);
@@ -112,7 +113,7 @@ export class Store {
     if (!eventful && Math.floor(now / MINUTE) === Math.floor(shown / MINUTE))
       return;
 
-    await this.inTurn(() => {
+    await this.runExclusively(() => {
       const settled = this.settled();
       return this.save(settled.profile, settled);
     }).catch(() => {
@@ -149,19 +150,17 @@ export class Store {
   }
 
   private reading<T>(work: () => Promise<T>): Promise<T> {
-    return this.inTurn(work).catch((error: unknown) => {
+    return this.runExclusively(work).catch((error: unknown) => {
       this.state.setState({ trouble: 'read' });
       throw error;
     });
   }
 
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+  private runExclusively<T>(task: () => Promise<T>): Promise<T> {
     const { keyValue } = this.services;
-    const turn = this.queue.then(
-      () => keyValue.exclusive?.(() => this.catchUp().then(work)) ?? work()
+    return this.enqueueTask(
+      () => keyValue.exclusive?.(() => this.catchUp().then(task)) ?? task()
     );
-    this.queue = turn.catch(() => undefined);
-    return turn;
   }
 
   /** Takes over what was stored before this start, or by another tab. */
@@ -186,7 +185,7 @@ export class Store {
     );
     if (answering || repository.journalLength < FOLD_WHEN_IDLE) return;
     // If this fails the journal still holds everything.
-    this.inTurn(() => repository.commit(this.profile, {}, true)).catch(
+    this.runExclusively(() => repository.commit(this.profile, {}, true)).catch(
       () => undefined
     );
   }

@@ -38,7 +38,7 @@ const INK = {
   danger: 'wrong',
 } satisfies Record<string, ColorName>;
 
-export interface ButtonProps extends Omit<PressProps, 'children'> {
+interface ButtonProps extends Omit<PressProps, 'children'> {
   label: string;
   variant?: keyof typeof INK;
   size?: 'md' | 'sm';

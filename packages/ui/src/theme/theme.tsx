@@ -18,7 +18,7 @@ export interface UiLocale {
   words: UiWords;
 }
 
-export interface Theme {
+interface Theme {
   scheme: Scheme;
   colors: Palette;
   tw: Tw;

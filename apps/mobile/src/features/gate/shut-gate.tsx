@@ -29,7 +29,7 @@ export function ShutGate({ isPaused, ...props }: ShutGateProps): ReactNode {
     deckIds,
     size: cardsPerRound,
   };
-  const onSpend = (): void => void spendTicket(store, request);
+  const handleSpend = (): void => void spendTicket(store, request);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -47,7 +47,7 @@ export function ShutGate({ isPaused, ...props }: ShutGateProps): ReactNode {
       <TicketScreen
         {...props}
         owner={source.owner}
-        onSpend={onSpend}
+        onSpend={handleSpend}
         onRound={() => setStep('round')}
       />
     );
@@ -57,7 +57,11 @@ export function ShutGate({ isPaused, ...props }: ShutGateProps): ReactNode {
       source={source}
       onClose={() => setStep('ticket')}
       nextSteps={(startNextRound) => (
-        <SummaryActions {...props} onSpend={onSpend} onRound={startNextRound} />
+        <SummaryActions
+          {...props}
+          onSpend={handleSpend}
+          onRound={startNextRound}
+        />
       )}
     />
   );

@@ -6,10 +6,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinWithDots } from '../../shell/locale';
 import { useApp, useStore } from '../../store';
+import { storeLockDeck } from '../decks/actions';
 import { useDeckTitle } from '../library/use-library';
 import { LockIcon } from '../locks/lock-icon';
 import { NEW_LOCK } from '../locks/open-lock';
-import { togglePackInLock } from './actions';
 
 /** A row that lists the locks using `deckId` and opens a sheet to edit them. */
 export function LockChooser({ deckId }: { deckId: string }): ReactNode {
@@ -58,7 +58,13 @@ export function LockChooser({ deckId }: { deckId: string }): ReactNode {
               title={lock.name}
               detail={joinWithDots(...lock.deckIds.map(getDeckTitle))}
               checked={selectedLocks.includes(lock)}
-              onPress={() => void togglePackInLock(store, lock.id, deckId)}
+              onPress={() =>
+                void storeLockDeck(store, {
+                  lockId: lock.id,
+                  deckId,
+                  included: !selectedLocks.includes(lock),
+                })
+              }
             />
           ))}
         </Group>

@@ -26,9 +26,10 @@ function Weeks({ rows, today }: RecentDays): ReactNode {
     isEmptyDay(reports[week].week.total);
   // Monday's notice is about the week that has just ended.
   const preferLastWeek = today === mondayOf(today) || isEmptyWeek('thisWeek');
-  const [week, setWeek] = useState<Week>(
-    preferLastWeek && !isEmptyWeek('lastWeek') ? 'lastWeek' : 'thisWeek'
-  );
+  const defaultWeek =
+    preferLastWeek && !isEmptyWeek('lastWeek') ? 'lastWeek' : 'thisWeek';
+  const [selectedWeek, setSelectedWeek] = useState<Week>();
+  const week = selectedWeek ?? defaultWeek;
   return (
     <>
       {!isEmptyWeek('lastWeek') && (
@@ -39,7 +40,7 @@ function Weeks({ rows, today }: RecentDays): ReactNode {
             value,
             label: t(`stats.report.${value}`),
           }))}
-          onChange={setWeek}
+          onChange={setSelectedWeek}
         />
       )}
       {isEmptyWeek(week) ? (

@@ -2,9 +2,9 @@ import { buildWidgetSnapshot } from '@earnstile/core';
 import type { Translator } from '@earnstile/i18n';
 import type { Widgets } from '../../services';
 import type { AppState, Store } from '../../store';
+import { createTaskQueue } from '../../store/task-queue';
 import { applyInbox } from './apply-inbox';
 import { refreshCards } from './refresh-cards';
-import { createTaskQueue } from './task-queue';
 import { createWidgetStrings } from './widget-strings';
 
 /** Enough rows of `days` to mark the current week, forgiven day included. */

@@ -9,7 +9,7 @@ import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
 } from 'react-native-android-widget';
-import { createTaskQueue } from '../../../features/widgets/task-queue';
+import { createTaskQueue } from '../../../store/task-queue';
 import type { Widgets } from '../../../services';
 import { ANSWER_ACTION, answerClickSchema } from './card-widget';
 import { renderWidget, WIDGET_NAMES, type WidgetState } from './render-widget';

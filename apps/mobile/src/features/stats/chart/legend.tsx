@@ -1,7 +1,7 @@
 import { Box, Text } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 
-export interface LegendKey {
+interface LegendKey {
   /** The classes that colour its dot. */
   dot: string;
   label: string;
