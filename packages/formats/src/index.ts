@@ -17,7 +17,7 @@
  * - `/export`: `writeDeckFile`, `writeCsv`
  * - `/limits`: the numbers that messages quote
  */
-export type { Database, OpenDatabase, SqlValue } from './anki/database';
+export type { OpenDatabase, SqlValue } from './anki/database';
 export * from './drafts';
 export { readFile, type IncomingFile, type ReadFileOptions } from './read-file';
 export { readChatbotReply, readWordList } from './read-pasted';

@@ -8,7 +8,7 @@ export interface Pdf {
   close(): Promise<void>;
 }
 
-export type PdfOpening = Outcome<{ pdf: Pdf }, 'password' | 'damaged'>;
+type PdfOpening = Outcome<{ pdf: Pdf }, 'password' | 'damaged'>;
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 

@@ -21,7 +21,7 @@ export interface TestNote {
 const below = (field: string): string =>
   `{{FrontSide}}\n\n<hr id=answer>\n\n{{${field}}}`;
 
-export const BASIC: TestNoteType = {
+const BASIC: TestNoteType = {
   fields: ['Front', 'Back'],
   templates: [['{{Front}}', below('Back')]],
 };

@@ -39,7 +39,7 @@ const PLEASE_UPDATE = [
 
 let zstdReady: Promise<void> | undefined;
 
-export async function zstd(bytes: Uint8Array): Promise<Uint8Array> {
+async function zstd(bytes: Uint8Array): Promise<Uint8Array> {
   await (zstdReady ??= init());
   return compress(bytes, ANKI_ZSTD_LEVEL);
 }

@@ -20,7 +20,7 @@ const AWKWARD = [
   '\u2028',
 ];
 
-export const anyText = fc
+const anyText = fc
   .array(
     fc.oneof(
       fc.constantFrom(...AWKWARD),

@@ -9,7 +9,7 @@ export interface NoteType {
 }
 
 /** Note types, and deck names such as `Biology::Cells`, by id. */
-export interface Catalogue {
+interface Catalogue {
   noteTypes: Map<string, NoteType>;
   deckNames: Map<number, string>;
 }

@@ -6,13 +6,9 @@ export { findDuplicates, type Duplicate } from './duplicates';
 export { sourceFromCards } from './source';
 export type {
   AskAs,
-  Column,
   ColumnChoice,
   Draft,
-  DraftNotice,
   DraftOptions,
-  DraftProblem,
   ImportSource,
   SetAsideLine,
-  Subdeck,
 } from './types';

@@ -3,7 +3,7 @@ import { Refused } from '../outcome';
 import { isHeader } from '../table/roles';
 
 /** A stretch of text that is one JSON value, or the start of one. */
-export interface JsonSpan {
+interface JsonSpan {
   start: number;
   end: number;
   /** How many brackets are left open where it ends. */

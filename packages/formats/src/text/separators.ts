@@ -1,7 +1,7 @@
 import { hasCloze } from '../anki/cloze';
 import { isHeader } from '../table/roles';
 
-export interface Separator {
+interface Separator {
   pattern: RegExp;
   /** How sure it is that a line which has this is split by it. */
   weight: number;
@@ -75,7 +75,7 @@ function weightsIn(line: string): number[] {
   );
 }
 
-export interface SeparatorChoice extends Separator {
+interface SeparatorChoice extends Separator {
   /** The part of the lines that it splits. */
   share: number;
 }
