@@ -3,7 +3,6 @@ import { strToU8, zipSync, type Zippable } from 'fflate';
 import { buildCollection, protobuf, type TestNote } from './anki-collection';
 
 export {
-  BASIC,
   CLOZE,
   REVERSED,
   type TestNote,

@@ -19,6 +19,8 @@ export function useFormats(): Formats {
 }
 
 const RTL_CHARACTER = /[\u0590-\u06FF]/;
+/** The zero of these digits looks like a middle dot. */
+const EASTERN_ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/;
 const RTL_MARK = '\u200F';
 
 /** Joins the non-empty `parts` on one line, as in "3 apps · all day". */
@@ -28,5 +30,6 @@ export function joinWithDots(
   const texts = parts.filter(Boolean);
   // The marks keep right-to-left order around a part in Latin letters.
   const mark = RTL_CHARACTER.test(texts.join()) ? RTL_MARK : '';
-  return texts.map((text) => mark + text).join(' · ');
+  const separator = EASTERN_ARABIC_DIGIT.test(texts.join()) ? '، ' : ' · ';
+  return texts.map((text) => mark + text).join(separator);
 }

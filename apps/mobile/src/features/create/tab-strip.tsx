@@ -32,9 +32,9 @@ export function TabStrip({ selectedTab, onChange }: TabStripProps): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={tw('grow px-1 pb-1')}
+        contentContainerStyle={tw('grow pb-1')}
       >
-        <Box role="tablist" tw="grow flex-row">
+        <Box role="tablist" tw="grow flex-row gap-0.5">
           {CREATE_TABS.map((tab) => {
             const selected = tab === selectedTab;
             return (

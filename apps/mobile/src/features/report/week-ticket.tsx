@@ -36,7 +36,7 @@ export function WeekTicket({
       testID="week-ticket"
       end={
         <>
-          <Text variant="overline" color="navy" tw="text-center">
+          <Text variant="caption" color="navy" tw="text-center">
             {t('stats.rounds')}
           </Text>
           <Text variant="title" color="navy">

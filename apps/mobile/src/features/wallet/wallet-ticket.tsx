@@ -33,7 +33,7 @@ export function WalletTicket(): ReactNode {
             <Text variant="title" color="navy">
               {formats.number(tickets)}
             </Text>
-            <Text variant="overline" color="navy" tw="text-center">
+            <Text variant="caption" color="navy" tw="text-center">
               {t('wallet.ticketUnit', { count: tickets })}
             </Text>
           </>
