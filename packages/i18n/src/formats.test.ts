@@ -31,3 +31,9 @@ test.each([
   const date = new Date(2027, 0, 7, 18, 5);
   expect(createFormats(locale).time(date)).toMatch(expected);
 });
+
+test('formats Persian dates in the Gregorian calendar', () => {
+  expect(createFormats('fa').date(new Date(2027, 0, 13), 'day')).toBe(
+    '۱۳ ژانویه'
+  );
+});

@@ -41,7 +41,11 @@ function once<Formatter>(
 
 export function createFormats(locale: string): Formats {
   const numbers = once((options) => new Intl.NumberFormat(locale, options));
-  const dates = once((options) => new Intl.DateTimeFormat(locale, options));
+  // The app's month grids are Gregorian. The Thai calendar differs only in its year.
+  const calendar = locale.startsWith('th') ? 'buddhist' : 'gregory';
+  const dates = once(
+    (options) => new Intl.DateTimeFormat(locale, { calendar, ...options })
+  );
   const number = (value: number): string => numbers({}).format(value);
   const twoDigits = (value: number): string =>
     numbers({ minimumIntegerDigits: 2 }).format(value);
