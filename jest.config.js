@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Libraries that ship only as ES modules or as untranspiled source. */
 const UNTRANSPILED = [
   '(jest-)?react-native',
@@ -57,6 +59,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     {

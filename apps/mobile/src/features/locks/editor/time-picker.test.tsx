@@ -1,5 +1,10 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
-import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Presentation } from '../../../shell/presentation';
 import { TimePicker } from './time-picker';
@@ -19,7 +24,7 @@ async function openPicker(time: string, onChange = jest.fn()) {
     </SafeAreaInsetsContext>
   );
   fireEvent.press(screen.getByRole('button', { name: /Starts/ }));
-  return screen.UNSAFE_getByType(DateTimePicker);
+  return waitFor(() => screen.UNSAFE_getByType(DateTimePicker));
 }
 
 it('opens the native picker at the given local time', async () => {
