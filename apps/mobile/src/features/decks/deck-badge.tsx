@@ -1,4 +1,4 @@
-import type { Deck } from '@earnstile/core';
+import type { Deck, DeckProgress } from '@earnstile/core';
 import { Badge } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,14 +7,16 @@ import { useNeedsPro } from './use-needs-pro';
 /** That a deck needs Pro or else, if any are, how many of its cards are due. */
 export function DeckBadge({
   deck,
-  due,
+  progress,
 }: {
   deck: Deck;
-  due: number;
+  progress: DeckProgress;
 }): ReactNode {
   const { t } = useTranslation();
-  if (useNeedsPro(deck)) return <Badge label={t('common.pro')} />;
+  if (useNeedsPro(deck, progress)) return <Badge label={t('common.pro')} />;
   return (
-    due > 0 && <Badge tone="accent" label={t('decks.due', { count: due })} />
+    progress.due > 0 && (
+      <Badge tone="accent" label={t('decks.due', { count: progress.due })} />
+    )
   );
 }

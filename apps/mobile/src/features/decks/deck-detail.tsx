@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PushedScreen } from '../../shell/pushed-screen';
 import { useApp } from '../../store';
+import { useDeckProgress } from '../library/use-library';
 import { openPaywall } from '../pro/open-paywall';
 import { openStudy } from '../round/open-study';
 import { DeckActions } from './deck-actions';
@@ -21,7 +22,8 @@ export function DeckDetail({ deck }: { deck: Deck }): ReactNode {
   const { t } = useTranslation();
   const cards = useDeckCards(deck.id);
   const own = useIsOwnDeck(deck.id);
-  const needsPro = useNeedsPro(deck);
+  const getProgress = useDeckProgress();
+  const needsPro = useNeedsPro(deck, getProgress(deck.id));
   const limit = useApp((state) => limitOnSaving(state, deck, 1));
   const empty = deck.cardCount === 0;
 

@@ -27,7 +27,7 @@ export function DeckItem({ deck, progress }: DeckItemProps): ReactNode {
             ? t('decks.mastered', { part, total })
             : t('common.cards', { count: total })
         }
-        trailing={<DeckBadge deck={deck} due={progress.due} />}
+        trailing={<DeckBadge deck={deck} progress={progress} />}
       />
       {isStarted && <ProgressBar share={share} />}
     </Press>

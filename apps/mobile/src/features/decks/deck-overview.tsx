@@ -17,7 +17,7 @@ export function DeckOverview({ deck }: { deck: Deck }): ReactNode {
   const progress = useDeckProgress()(deck.id);
   const { part, total } = masteryOf(deck, progress);
   const hasLocks = useApp(({ locks }) => locks.length > 0);
-  const needsPro = useNeedsPro(deck);
+  const needsPro = useNeedsPro(deck, progress);
   const hasDescription =
     deck.source === 'essentials' || deck.source === 'pro_pack';
   return (

@@ -16,7 +16,7 @@ export function ThemedDeckItem({ deck, progress }: DeckItemProps): ReactNode {
     <Press tw={card({ className })} onPress={() => openDeck(deck.id)}>
       <Box tw="flex-row flex-wrap items-start justify-between gap-1">
         <DeckTile deck={deck} />
-        <DeckBadge deck={deck} due={progress.due} />
+        <DeckBadge deck={deck} progress={progress} />
       </Box>
       <Box>
         <Text variant="strong">{deck.title}</Text>

@@ -22,11 +22,12 @@ export function linkBlocker(store: Store): () => void {
   let sentPlanJson: string | null = null;
 
   const syncPlan = async (): Promise<void> => {
-    const planJson = JSON.stringify(planBlocking(state.getState()));
+    const plan = planBlocking(state.getState());
+    const planJson = JSON.stringify(plan);
     if (planJson === sentPlanJson) return;
     sentPlanJson = planJson;
     try {
-      await sendPlan(store);
+      await services.blocker?.setPlan(plan);
       state.setState({ blockerStatus: reportedStatus });
     } catch {
       sentPlanJson = null;
