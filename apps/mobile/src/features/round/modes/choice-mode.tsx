@@ -1,6 +1,6 @@
 import { dealChoices } from '@earnstile/core';
 import { Box } from '@earnstile/ui';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useServices } from '../../../store';
 import { tileStateOf } from './answer-tile';
 import { CardFace } from './card-face';
@@ -25,10 +25,8 @@ export function ChoiceMode({
   const compact = options.some(
     (option) => option.length > COMPACT_OPTION_LENGTH
   );
-  const selectOption = useCallback(
-    (picked: string) => onAnswer({ right: picked === card.answer, picked }),
-    [onAnswer, card.answer]
-  );
+  const selectOption = (picked: string): void =>
+    onAnswer({ right: picked === card.answer, picked });
 
   if (options.length === 1 && card.answer.length <= MAX_TYPED_FALLBACK_LENGTH) {
     return <TypedMode {...faceProps} deck={deck} onAnswer={onAnswer} />;

@@ -1,6 +1,6 @@
 import { Box, Press, Text } from '@earnstile/ui';
 import { cva } from 'class-variance-authority';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormats } from '../../../shell/locale';
 import { answerTile, type TileState } from './answer-tile';
 import { VerdictIcon } from './verdict-icon';
@@ -25,7 +25,7 @@ interface ChoiceOptionProps {
   onSelect: (text: string) => void;
 }
 
-export const ChoiceOption = memo(function ChoiceOption({
+export function ChoiceOption({
   text,
   index,
   state,
@@ -63,4 +63,4 @@ export const ChoiceOption = memo(function ChoiceOption({
       </Text>
     </Press>
   );
-});
+}
