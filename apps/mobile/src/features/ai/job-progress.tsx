@@ -1,7 +1,14 @@
-import { Appear, Box, Card, ProgressBar, Text, Ticket } from '@earnstile/ui';
-import { useEffect, type ReactNode } from 'react';
+import {
+  Appear,
+  Box,
+  Card,
+  ProgressBar,
+  Text,
+  Ticket,
+  useAnnouncement,
+} from '@earnstile/ui';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useFormats } from '../../shell/locale';
 import { BlankCard } from './blank-card';
 import type { DeckJob } from './deck-job';
@@ -15,8 +22,7 @@ export function JobProgress({ job }: { job: DeckJob }): ReactNode {
   const latest = cards.slice(1 - CARDS_SHOWN).reverse();
   const part = t('ai.part', { part: partsDone + 1, total: parts.length });
   const status = parts.length > 1 ? part : t('ai.wait');
-  // iOS has no live regions.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(status), [status]);
+  useAnnouncement(status);
   return (
     <>
       <Ticket

@@ -1,9 +1,8 @@
 import { SECOND } from '@earnstile/core';
-import { Box, Text, Ticket } from '@earnstile/ui';
+import { Box, Text, Ticket, useAnnouncement } from '@earnstile/ui';
 import { cva } from 'class-variance-authority';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useFormats } from '../../shell/locale';
 import { useHaptics } from '../../shell/use-haptics';
 import { DuelFrame } from './duel-frame';
@@ -68,17 +67,15 @@ export function CountdownScreen({
   const [remainingSeconds, setRemainingSeconds] = useState(STEPS.length);
 
   const endCountdown = useEffectEvent(onEnd);
+  useAnnouncement(formats.number(remainingSeconds));
   useEffect(() => {
     playHaptic('tick');
-    AccessibilityInfo.announceForAccessibility(
-      formats.number(remainingSeconds)
-    );
     const timeout = setTimeout(() => {
       if (remainingSeconds === 1) endCountdown();
       else setRemainingSeconds(remainingSeconds - 1);
     }, SECOND);
     return () => clearTimeout(timeout);
-  }, [remainingSeconds, playHaptic, formats]);
+  }, [remainingSeconds, playHaptic]);
 
   const visibleSteps = STEPS.filter(
     ({ seconds }) => seconds >= remainingSeconds

@@ -9,9 +9,9 @@ import { Text } from '@earnstile/ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloseBar } from '../../shell/close-bar';
+import { LeaveGuard } from '../../shell/leave-guard';
 import { PunchStrip } from '../round/punch-strip';
 import { closeDuel } from './duel-frame';
-import { LeaveGuard } from './leave-guard';
 import { Stopwatch } from './stopwatch';
 import { MISS_PENALTY_SECONDS } from './use-time-format';
 
@@ -59,7 +59,13 @@ export function PlayHeader({
           targetTimeMs={duel.role === 'receiver' ? duel.ownerTimeMs : undefined}
         />
       </PunchStrip>
-      <LeaveGuard running={running} />
+      <LeaveGuard
+        enabled={running}
+        title={t('duels.play.leaveTitle')}
+        message={t('duels.play.leaveMessage')}
+        confirmLabel={t('duels.play.leave')}
+        cancelLabel={t('duels.play.stay')}
+      />
     </>
   );
 }

@@ -5,24 +5,33 @@ import {
   type NavigationAction,
 } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-/** While `running`, confirms any navigation that would remove this screen. */
-export function LeaveGuard({ running }: { running: boolean }): ReactNode {
-  const { t } = useTranslation();
+interface LeaveGuardProps {
+  enabled: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/**
+ * While `enabled`, confirms any navigation that would remove this screen. The
+ * router cannot intercept a browser's Back.
+ */
+export function LeaveGuard({
+  enabled,
+  ...dialogProps
+}: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(running, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(enabled, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
 
   return (
     <Confirm
       open
       destructive
-      title={t('duels.play.leaveTitle')}
-      message={t('duels.play.leaveMessage')}
-      confirmLabel={t('duels.play.leave')}
-      cancelLabel={t('duels.play.stay')}
+      {...dialogProps}
       onClose={() => setBlockedAction(undefined)}
       onConfirm={() => {
         setBlockedAction(undefined);
